@@ -1,0 +1,3 @@
+export const DETECTIVE_SENTENCES = {
+  question: 'Passen Zahl und Wort?',
+} as const;

@@ -1,0 +1,3 @@
+export const EXPLORE_SENTENCES = {
+  buildNumber: 'Lege eine Zahl.',
+} as const;

@@ -1,0 +1,3 @@
+export const PRACTICE_SENTENCES = {
+  writeNumber: 'Schreibe die Zahl.',
+} as const;

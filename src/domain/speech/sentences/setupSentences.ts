@@ -1,0 +1,3 @@
+export const SETUP_SENTENCES = {
+  question: 'Was übst du?',
+} as const;
