@@ -30,3 +30,24 @@ export function shuffleElements<T>(random: RandomSource, elements: readonly T[])
   }
   return shuffled;
 }
+
+/** Draws each element with a probability proportional to its weight. */
+export function drawWeightedElement<T>(
+  random: RandomSource,
+  elements: readonly T[],
+  getWeight: (element: T) => number,
+): T {
+  const totalWeight = elements.reduce((sum, element) => sum + getWeight(element), 0);
+  let remainingWeight = random() * totalWeight;
+  for (const [index, element] of elements.entries()) {
+    remainingWeight -= getWeight(element);
+    // The last element absorbs rounding errors.
+    if (remainingWeight < 0 || index === elements.length - 1) return element;
+  }
+  throw new RangeError('elements must not be empty');
+}
+
+/** Draws a seed for `createSeededRandom`. */
+export function drawSeed(random: RandomSource): number {
+  return drawInteger(random, 0, 2 ** 32 - 1);
+}
