@@ -1,0 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { KeyValueStore } from '../keyValueStore';
+
+export const deviceKeyValueStore: KeyValueStore = AsyncStorage;
