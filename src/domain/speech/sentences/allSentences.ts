@@ -2,6 +2,7 @@ import { DETECTIVE_SENTENCES } from './detectiveSentences';
 import { EXPLORE_SENTENCES } from './exploreSentences';
 import { INPUT_SENTENCES } from './inputSentences';
 import { PRACTICE_SENTENCES } from './practiceSentences';
+import { SESSION_SENTENCES } from './sessionSentences';
 import { SETUP_SENTENCES } from './setupSentences';
 
 /** Every sentence that needs a clip. After a change, run `npm run generate:voice`. */
@@ -10,5 +11,6 @@ export const ALL_SENTENCES: readonly string[] = [
   EXPLORE_SENTENCES,
   INPUT_SENTENCES,
   PRACTICE_SENTENCES,
+  SESSION_SENTENCES,
   SETUP_SENTENCES,
 ].flatMap((sentences) => Object.values(sentences));

@@ -1,3 +1,18 @@
 export const PRACTICE_SENTENCES = {
   writeNumber: 'Schreibe die Zahl.',
+  sayNumber: 'Sag die Zahl laut.',
+  tapMicrophone: 'Tippe auf das Mikrofon.',
+  confirmHeardWord: 'Tippe auf Prüfen, oder sprich noch einmal.',
+  buildWord: 'Baue das Zahlwort.',
+  identifyMaterial: 'Welche Zahl liegt hier?',
+  buildMaterial: 'Lege die Zahl.',
+  correct: 'Richtig!',
+  showSolution: 'Schau, so geht die Zahl.',
+  teenTyAdvice: 'Hör genau auf das Ende.',
+  zeroAdvice: 'Achte auf die Nullen.',
+  willRepeat: 'Die Zahl kommt später noch einmal.',
+  mirroredDigit: 'Schau, so herum schreibt man die',
+  swapDigits: 'Die Ziffern tauschen die Plätze.',
+  contrastQuestion: 'Welche Zahl ist es?',
+  contrastSolution: 'Diese Zahl ist es.',
 } as const;

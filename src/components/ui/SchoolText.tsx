@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import type { TextProps } from 'react-native';
+
+import { fonts } from '../../theme/theme';
+import { Text } from './Text';
+
+/** Metrics of Kauz Schule in em: a digit, the mean letter of the widest number words, a line. */
+export const SCHOOL_FONT_METRICS = { digitWidth: 0.61, letterWidth: 0.58, lineHeight: 1.25 };
+
+interface SchoolTextProps extends TextProps {
+  fontSize: number;
+  colour?: string;
+  isCentred?: boolean;
+}
+
+/** Numbers, number words and names. Callers fit `fontSize`, so the system font scale is off. */
+export function SchoolText({ fontSize, style, ...textProps }: SchoolTextProps): ReactElement {
+  const lineHeight = Math.ceil(fontSize * SCHOOL_FONT_METRICS.lineHeight);
+  return (
+    <Text
+      allowFontScaling={false}
+      style={[{ fontFamily: fonts.school, fontSize, lineHeight, includeFontPadding: false }, style]}
+      {...textProps}
+    />
+  );
+}
