@@ -1,0 +1,89 @@
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { describeMaterial } from '../../domain/material/pieceNames';
+import { layOutPicture } from '../../domain/material/pictureLayout';
+import { createMaterialCounts } from '../../domain/numbers/material';
+import { listNonzeroPlaceValues } from '../../domain/numbers/placeValue';
+import { useElementSize } from '../../hooks/useElementSize';
+import { ColumnHeader } from './ColumnHeader';
+import { ColumnHighlight } from './ColumnHighlight';
+import { Piece } from './Piece';
+import { createRectStyle } from './rectStyle';
+
+interface MaterialPictureProps {
+  value: number;
+  isColoured: boolean;
+  /** Puts the units on the left, so that the position gives no digit away. */
+  isOrderReversed?: boolean;
+  /** Writes "4 Z" above each place value. */
+  hasLabels?: boolean;
+  /** The number in an equally sized picture beside this one; both get the same scale. */
+  comparedValue?: number;
+}
+
+/** Too narrow for a full name, so that all labels of a picture are letters. */
+const MAX_LABEL_WIDTH = 60;
+
+/** The material of `value`, fitted into the parent. The place value being spoken lights up. */
+export function MaterialPicture({
+  value,
+  isColoured,
+  isOrderReversed = false,
+  hasLabels = false,
+  comparedValue,
+}: MaterialPictureProps): ReactElement {
+  const { width, height, onLayout } = useElementSize();
+  const counts = createMaterialCounts(value);
+  const placeValues = listNonzeroPlaceValues(value);
+  const label = describeMaterial(
+    counts,
+    isOrderReversed ? [...placeValues].reverse() : placeValues,
+  );
+  const { columns } = layOutPicture(value, {
+    size: { width, height },
+    isOrderReversed,
+    hasLabels,
+    comparedValue,
+  });
+  return (
+    <View
+      accessible
+      accessibilityLanguage="de-DE"
+      role="img"
+      aria-label={label}
+      style={styles.picture}
+      onLayout={onLayout}
+    >
+      {columns.map(({ placeValue, rect, pieceRects }) => (
+        <Fragment key={placeValue}>
+          <View style={createRectStyle(rect)}>
+            <ColumnHighlight value={value} placeValue={placeValue} isColoured={isColoured} />
+            {hasLabels && (
+              <ColumnHeader
+                placeValue={placeValue}
+                count={counts[placeValue]}
+                width={Math.min(rect.width, MAX_LABEL_WIDTH)}
+                isColoured={isColoured}
+              />
+            )}
+          </View>
+          {pieceRects.map((pieceRect, index) => (
+            <View key={index} style={createRectStyle(pieceRect)}>
+              <Piece
+                placeValue={placeValue}
+                width={pieceRect.width}
+                height={pieceRect.height}
+                isColoured={isColoured}
+              />
+            </View>
+          ))}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { flex: 1, alignSelf: 'stretch' },
+});

@@ -1,0 +1,116 @@
+import type { PlaceValue } from '../numbers/placeValue';
+import type { Point, Size } from './geometry';
+import { getPieceKind, getPieceSize, scaleLength } from './pieceGeometry';
+
+/** Pieces in lines of `lineLength`, with a gap after every five pieces of a line. */
+interface Pattern {
+  lineLength: number;
+  pieceStep: Point;
+  groupGap: Point;
+  lineStep: Point;
+  isFan: boolean;
+}
+
+/** The pieces of one place value in one pattern, and the size that they take. */
+export interface Arrangement extends Size {
+  pattern: Pattern;
+}
+
+const GROUP_SIZE = 5;
+const LEGIBLE_GAP = 1.5;
+const LEGIBLE_FAN_STEP = 4;
+
+function createRows(lineLength: number, piece: Size, gap: number): Pattern {
+  return {
+    lineLength,
+    pieceStep: { x: piece.width + gap, y: 0 },
+    groupGap: { x: 2 * gap, y: 0 },
+    lineStep: { x: 0, y: piece.height + 2 * gap },
+    isFan: false,
+  };
+}
+
+function createColumns(lineLength: number, piece: Size, gap: number): Pattern {
+  return {
+    lineLength,
+    pieceStep: { x: 0, y: piece.height + gap },
+    groupGap: { x: 0, y: 2 * gap },
+    lineStep: { x: piece.width + 2 * gap, y: 0 },
+    isFan: false,
+  };
+}
+
+function createFan(lineLength: number, piece: Size, pieceStep: Point): Pattern {
+  const fanWidth = piece.width + lineLength * pieceStep.x;
+  return {
+    lineLength,
+    pieceStep,
+    groupGap: pieceStep,
+    lineStep: { x: fanWidth + LEGIBLE_FAN_STEP, y: 0 },
+    isFan: true,
+  };
+}
+
+function listFans(piece: Size, step: number): Pattern[] {
+  const pieceSteps = [
+    { x: step, y: step * 1.6 },
+    { x: step / 2, y: step * 1.6 },
+    { x: step / 2, y: step },
+    { x: 0, y: step * 1.6 },
+    { x: 0, y: step },
+    { x: step, y: step / 3 },
+  ];
+  return [GROUP_SIZE, 10, 30].flatMap((lineLength) =>
+    pieceSteps.map((pieceStep) => createFan(lineLength, piece, pieceStep)),
+  );
+}
+
+function listPatterns(placeValue: PlaceValue, count: number, unitSize: number): Pattern[] {
+  const piece = getPieceSize(placeValue, unitSize);
+  const gap = scaleLength(unitSize, 0.3, LEGIBLE_GAP);
+  const kind = getPieceKind(placeValue);
+  if (kind === 'cube') {
+    return [GROUP_SIZE, 10, 15].map((lineLength) => createColumns(lineLength, piece, gap));
+  }
+  if (kind === 'rod') {
+    return [30, 15, 10, GROUP_SIZE].map((lineLength) => createRows(lineLength, piece, gap));
+  }
+  const columns = [GROUP_SIZE, 10].map((lineLength) => createColumns(lineLength, piece, gap));
+  const fans = listFans(piece, scaleLength(unitSize, 1.2, LEGIBLE_FAN_STEP));
+  if (kind === 'card') return [...columns, ...fans];
+  // Shorter rows would hide the structure of five.
+  const rowLengths = count > GROUP_SIZE ? [GROUP_SIZE] : [GROUP_SIZE, 3, 2];
+  const rows = rowLengths.map((lineLength) => createRows(lineLength, piece, 2 * gap));
+  return [...rows, ...columns, ...fans];
+}
+
+/** The top left corner of the piece at `index`, relative to that of the arrangement. */
+export function getPieceOffset(pattern: Pattern, index: number): Point {
+  const { lineLength, pieceStep, groupGap, lineStep } = pattern;
+  const lineIndex = Math.floor(index / lineLength);
+  const indexInLine = index % lineLength;
+  const groupIndex = Math.floor(indexInLine / GROUP_SIZE);
+  return {
+    x: lineIndex * lineStep.x + indexInLine * pieceStep.x + groupIndex * groupGap.x,
+    y: lineIndex * lineStep.y + indexInLine * pieceStep.y + groupIndex * groupGap.y,
+  };
+}
+
+/** Every way to arrange `count` pieces, the most legible first. */
+export function listArrangements(
+  placeValue: PlaceValue,
+  count: number,
+  unitSize: number,
+): Arrangement[] {
+  const piece = getPieceSize(placeValue, unitSize);
+  return listPatterns(placeValue, count, unitSize).map((pattern) => {
+    if (count === 0) return { pattern, width: 0, height: 0 };
+    const endOfFirstLine = getPieceOffset(pattern, Math.min(count, pattern.lineLength) - 1);
+    const lastPiece = getPieceOffset(pattern, count - 1);
+    return {
+      pattern,
+      width: Math.max(endOfFirstLine.x, lastPiece.x) + piece.width,
+      height: Math.max(endOfFirstLine.y, lastPiece.y) + piece.height,
+    };
+  });
+}

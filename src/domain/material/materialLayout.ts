@@ -1,0 +1,182 @@
+import { BUNDLE_SIZE, type MaterialCounts } from '../numbers/material';
+import type { PlaceValue } from '../numbers/placeValue';
+import { getPieceOffset, listArrangements, type Arrangement } from './arrangement';
+import { createCentredRect, type Rect, type Size } from './geometry';
+import { getPieceSize } from './pieceGeometry';
+
+export interface LayoutOptions {
+  counts: MaterialCounts;
+  /** The columns, from left to right. */
+  placeValues: readonly PlaceValue[];
+  size: Size;
+  headerHeight: number;
+  padding: number;
+  minColumnWidth: number;
+  maxUnitSize: number;
+  /** Whether the columns fill the width or stand together in the centre. */
+  isStretched: boolean;
+}
+
+export interface ColumnLayout {
+  placeValue: PlaceValue;
+  rect: Rect;
+  pieceRects: Rect[];
+}
+
+export interface MaterialLayout {
+  unitSize: number;
+  columns: ColumnLayout[];
+}
+
+type Row = readonly PlaceValue[];
+
+export const COLUMN_HEADER_HEIGHT = 26;
+
+const COLUMN_GAP = 4;
+const MIN_UNIT_SIZE = 0.5;
+/** Pieces overlap only where separate ones would have a smaller cube edge than this. */
+const LEGIBLE_UNIT_SIZE = 7;
+/** A fan or a second row has to enlarge the pieces by this factor. */
+const MIN_GAIN = 1.2;
+/** The shares of the width, which keep the borders still while pieces come and go. */
+const COLUMN_WEIGHTS = [1, 1.5, 2, 2, 1.2, 1.2, 1.2] as const;
+const BISECTION_STEP_COUNT = 8;
+
+/** The largest value that `isAccepted`, or `minimum` if there is none. */
+function findLargest(
+  minimum: number,
+  maximum: number,
+  isAccepted: (value: number) => boolean,
+): number {
+  if (isAccepted(maximum)) return maximum;
+  let [low, high] = [minimum, maximum];
+  for (let step = 0; step < BISECTION_STEP_COUNT; step++) {
+    const middle = (low + high) / 2;
+    if (isAccepted(middle)) low = middle;
+    else high = middle;
+  }
+  return low;
+}
+
+function sumWidths(widths: readonly number[]): number {
+  return widths.reduce((sum, width) => sum + width + COLUMN_GAP, -COLUMN_GAP);
+}
+
+function getRowHeight({ size }: LayoutOptions, rowCount: number): number {
+  return (size.height - (rowCount - 1) * COLUMN_GAP) / rowCount;
+}
+
+function getContentHeight(options: LayoutOptions, rowCount: number): number {
+  return getRowHeight(options, rowCount) - options.headerHeight - 2 * options.padding;
+}
+
+interface Fit {
+  rows: readonly Row[];
+  unitSize: number;
+  allowsFans: boolean;
+}
+
+function listFitting(options: LayoutOptions, fit: Fit, placeValue: PlaceValue): Arrangement[] {
+  const maxHeight = getContentHeight(options, fit.rows.length);
+  return listArrangements(placeValue, options.counts[placeValue], fit.unitSize).filter(
+    ({ height, pattern }) => height <= maxHeight && (fit.allowsFans || !pattern.isFan),
+  );
+}
+
+/** Infinity for a column whose pieces are too tall in every arrangement. */
+function listMinWidths(options: LayoutOptions, fit: Fit, row: Row): number[] {
+  const equalWidth = (options.size.width + COLUMN_GAP) / row.length - COLUMN_GAP;
+  return row.map((placeValue) => {
+    const widths = listFitting(options, fit, placeValue).map(({ width }) => width);
+    return Math.max(
+      Math.min(...widths) + 2 * options.padding,
+      Math.min(options.minColumnWidth, equalWidth * 0.6),
+    );
+  });
+}
+
+function fitRows(options: LayoutOptions, rows: readonly Row[], allowsFans: boolean): Fit {
+  // Room for a rod is always kept, so that the cubes stay the same when the first rod forms.
+  const rodUnitSize = getContentHeight(options, rows.length) / (BUNDLE_SIZE + 0.5);
+  const maxUnitSize = Math.max(Math.min(options.maxUnitSize, rodUnitSize), MIN_UNIT_SIZE);
+  const unitSize = findLargest(MIN_UNIT_SIZE, maxUnitSize, (candidateSize) =>
+    rows.every((row) => {
+      const widths = listMinWidths(options, { rows, unitSize: candidateSize, allowsFans }, row);
+      return sumWidths(widths) <= options.size.width;
+    }),
+  );
+  return { rows, unitSize, allowsFans };
+}
+
+function fitPieces(options: LayoutOptions, rows: readonly Row[]): Fit {
+  const separateFit = fitRows(options, rows, false);
+  if (separateFit.unitSize >= LEGIBLE_UNIT_SIZE) return separateFit;
+  const fanFit = fitRows(options, rows, true);
+  return fanFit.unitSize > separateFit.unitSize * MIN_GAIN ? fanFit : separateFit;
+}
+
+/** One row, or two that break at the thousands gap. */
+function chooseFit(options: LayoutOptions): Fit {
+  const { placeValues } = options;
+  const singleRowFit = fitPieces(options, [placeValues]);
+  const upperRow = placeValues.filter((placeValue) => placeValue >= 3);
+  const lowerRow = placeValues.filter((placeValue) => placeValue < 3);
+  if (upperRow.length < 2 || lowerRow.length === 0) return singleRowFit;
+  const doubleRowFit = fitPieces(options, [upperRow, lowerRow]);
+  return doubleRowFit.unitSize > singleRowFit.unitSize * MIN_GAIN ? doubleRowFit : singleRowFit;
+}
+
+function stretchWidths(row: Row, minWidths: readonly number[], totalWidth: number): number[] {
+  const listWidths = (share: number): number[] =>
+    row.map((placeValue, index) =>
+      Math.max(minWidths[index] ?? 0, COLUMN_WEIGHTS[placeValue] * share),
+    );
+  const widths = listWidths(
+    findLargest(0, totalWidth, (share) => sumWidths(listWidths(share)) <= totalWidth),
+  );
+  const remainder = (totalWidth - sumWidths(widths)) / row.length;
+  return widths.map((width) => width + remainder);
+}
+
+function layOutRow(options: LayoutOptions, fit: Fit, row: Row, rowIndex: number): ColumnLayout[] {
+  const { counts, size, headerHeight, padding, isStretched } = options;
+  const minWidths = listMinWidths(options, fit, row);
+  if (!minWidths.every(Number.isFinite)) return [];
+  const maxWidths = stretchWidths(row, minWidths, size.width);
+  const arrangements = row.map((placeValue, index) =>
+    listFitting(options, fit, placeValue).find(
+      ({ width }) => width + 2 * padding <= Math.max(maxWidths[index] ?? 0, minWidths[index] ?? 0),
+    ),
+  );
+  const widths = maxWidths.map((maxWidth, index) => {
+    const snugWidth = (arrangements[index]?.width ?? 0) + 2 * padding + fit.unitSize;
+    return isStretched ? maxWidth : Math.min(maxWidth, Math.max(snugWidth, options.minColumnWidth));
+  });
+
+  const height = getRowHeight(options, fit.rows.length);
+  const y = rowIndex * (height + COLUMN_GAP);
+  const left = (size.width - sumWidths(widths)) / 2;
+  return row.flatMap((placeValue, index) => {
+    const arrangement = arrangements[index];
+    if (!arrangement) return [];
+    const x = left + sumWidths(widths.slice(0, index)) + COLUMN_GAP;
+    const width = widths[index] ?? 0;
+    const centre = { x: x + width / 2, y: y + (height + headerHeight) / 2 };
+    const origin = createCentredRect(centre, arrangement);
+    const pieceSize = getPieceSize(placeValue, fit.unitSize);
+    const pieceRects = Array.from({ length: counts[placeValue] }, (_, pieceIndex) => {
+      const offset = getPieceOffset(arrangement.pattern, pieceIndex);
+      return { x: origin.x + offset.x, y: origin.y + offset.y, ...pieceSize };
+    });
+    return { placeValue, rect: { x, y, width, height }, pieceRects };
+  });
+}
+
+/** Positions every piece, in true proportions and as large as `options.size` allows. */
+export function layOutMaterial(options: LayoutOptions): MaterialLayout {
+  const fit = chooseFit(options);
+  return {
+    unitSize: fit.unitSize,
+    columns: fit.rows.flatMap((row, rowIndex) => layOutRow(options, fit, row, rowIndex)),
+  };
+}

@@ -1,0 +1,93 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  addScenePieces,
+  advanceScene,
+  countScenePieces,
+  createScene,
+  matchScene,
+  removeScenePiece,
+  splitScenePiece,
+  type BoardScene,
+  type PositionedPiece,
+} from '../domain/material/boardScene';
+import type { Rect } from '../domain/material/geometry';
+import {
+  addPiece,
+  areCountsEqual,
+  bundlePieces,
+  removePiece,
+  splitPiece,
+  type MaterialCounts,
+} from '../domain/numbers/material';
+import type { PlaceValue } from '../domain/numbers/placeValue';
+
+/** An action that returns false has changed nothing. */
+export interface BoardState {
+  /** Changes at once; `scene` follows a bundling step by step. */
+  counts: MaterialCounts;
+  scene: BoardScene;
+  showCounts: (counts: MaterialCounts) => void;
+  advance: () => void;
+  add: (placeValue: PlaceValue, origin: Rect, maxValue: number) => boolean;
+  remove: (pieceId: number) => boolean;
+  split: (piece: PositionedPiece) => boolean;
+  bundle: () => void;
+}
+
+export type BoardStore = StoreApi<BoardState>;
+
+export function isBundling({ scene, counts }: BoardState): boolean {
+  return !areCountsEqual(countScenePieces(scene), counts);
+}
+
+/**
+ * The pieces of one board. Gestures end in any order and between renders, so they act on this
+ * store and name their piece by id, never on the props of the render that they started in.
+ */
+export function createBoardStore(initialCounts: MaterialCounts): BoardStore {
+  return createStore<BoardState>((set, get) => ({
+    counts: initialCounts,
+    scene: createScene(initialCounts),
+
+    showCounts: (counts) => {
+      if (!areCountsEqual(counts, get().counts)) {
+        set({ counts, scene: matchScene(get().scene, counts) });
+      }
+    },
+
+    advance: () => set(({ scene, counts }) => ({ scene: advanceScene(scene, counts) })),
+
+    add: (placeValue, origin, maxValue) => {
+      const counts = addPiece(get().counts, placeValue, maxValue);
+      if (!counts) return false;
+      set({ counts, scene: addScenePieces(get().scene, placeValue, [{ kind: 'slide', origin }]) });
+      return true;
+    },
+
+    remove: (pieceId) => {
+      const { scene } = get();
+      const piece = scene.pieces.find(({ id }) => id === pieceId);
+      const counts = piece && removePiece(countScenePieces(scene), piece.placeValue);
+      if (!counts) return false;
+      set({
+        counts: isBundling(get()) ? bundlePieces(counts) : counts,
+        scene: removeScenePiece(scene, pieceId),
+      });
+      return true;
+    },
+
+    split: (piece) => {
+      const { scene } = get();
+      const counts = splitPiece(countScenePieces(scene), piece.placeValue);
+      if (!counts || !scene.pieces.some(({ id }) => id === piece.id)) return false;
+      set({ counts, scene: splitScenePiece(scene, piece) });
+      return true;
+    },
+
+    bundle: () => {
+      const counts = bundlePieces(get().counts);
+      set({ counts, scene: advanceScene(get().scene, counts) });
+    },
+  }));
+}
