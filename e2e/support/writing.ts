@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test';
+
+import type { Polyline, Rectangle } from '../../src/handwriting/geometry';
+import { createPadPaths } from '../../test/digitShapes';
+
+/** The visible boxes from left to right, or the one line, in page coordinates. */
+export async function getPadFrames(page: Page): Promise<Rectangle[]> {
+  const frames = page.getByTestId('writing-frame').filter({ visible: true });
+  // A trial click waits until the pad has stopped moving and nothing covers it.
+  await frames.first().click({ trial: true });
+  const boxes = await Promise.all((await frames.all()).map((frame) => frame.boundingBox()));
+  return boxes.filter((box) => box !== null);
+}
+
+/** Draws each polyline as one stroke with touch events. */
+export async function drawPaths(page: Page, polylines: readonly Polyline[]): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  for (const polyline of polylines) {
+    for (const [index, { x, y }] of polyline.entries()) {
+      const type = index === 0 ? 'touchStart' : 'touchMove';
+      await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+  await session.detach();
+}
+
+/**
+ * Writes `digits` on the pad; a space leaves a box empty. `order` lists the digits' indices in
+ * writing order: `writeDigits(page, '47', [1, 0])` writes the 7 first.
+ */
+export async function writeDigits(
+  page: Page,
+  digits: string,
+  order?: readonly number[],
+): Promise<void> {
+  const digitPaths = createPadPaths(digits, await getPadFrames(page));
+  await drawPaths(page, order?.flatMap((index) => digitPaths[index] ?? []) ?? digitPaths.flat());
+}

@@ -1,0 +1,100 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export type Polyline = readonly Point[];
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Rectangle extends Point, Size {}
+
+export function getBounds(polylines: readonly Polyline[]): Rectangle {
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
+  for (const polyline of polylines) {
+    for (const { x, y } of polyline) {
+      if (x < left) left = x;
+      if (x > right) right = x;
+      if (y < top) top = y;
+      if (y > bottom) bottom = y;
+    }
+  }
+  if (left > right) return { x: 0, y: 0, width: 0, height: 0 };
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+export function getCentre({ x, y, width, height }: Rectangle): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+export function getLongerSide({ width, height }: Size): number {
+  return Math.max(width, height);
+}
+
+export function getDistance(first: Point, second: Point): number {
+  const deltaX = second.x - first.x;
+  const deltaY = second.y - first.y;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+}
+
+/**
+ * Returns points `spacing` apart, and the last point. Spacing is measured in a straight line and not
+ * along the path, so jitter below `spacing` and the touch sampling rate leave no trace.
+ */
+export function resamplePolyline(polyline: Polyline, spacing: number): Point[] {
+  let previous = polyline[0];
+  if (previous === undefined) return [];
+  const resampled = [previous];
+  for (const point of polyline) {
+    let distance = getDistance(previous, point);
+    while (distance >= spacing) {
+      const fraction = spacing / distance;
+      previous = {
+        x: previous.x + (point.x - previous.x) * fraction,
+        y: previous.y + (point.y - previous.y) * fraction,
+      };
+      resampled.push(previous);
+      distance -= spacing;
+    }
+  }
+  const last = polyline[polyline.length - 1];
+  if (last !== undefined && getDistance(previous, last) > 0) resampled.push(last);
+  return resampled;
+}
+
+/** The distance between the nearest edges of two rectangles; 0 where they overlap. */
+export function getGap(first: Rectangle, second: Rectangle): number {
+  const gapX = Math.max(0, first.x - second.x - second.width, second.x - first.x - first.width);
+  const gapY = Math.max(0, first.y - second.y - second.height, second.y - first.y - first.height);
+  return Math.hypot(gapX, gapY);
+}
+
+export function getLength(polyline: Polyline): number {
+  return polyline.reduce(
+    (length, point, index) => length + getDistance(polyline[index - 1] ?? point, point),
+    0,
+  );
+}
+
+export function getMinDistance(firstPoints: Polyline, secondPoints: Polyline): number {
+  let minSquare = Infinity;
+  for (const first of firstPoints) {
+    for (const second of secondPoints) {
+      const deltaX = second.x - first.x;
+      const deltaY = second.y - first.y;
+      const square = deltaX * deltaX + deltaY * deltaY;
+      if (square < minSquare) minSquare = square;
+    }
+  }
+  return Math.sqrt(minSquare);
+}
+
+export function getStrokeBounds(strokes: readonly { points: Polyline }[]): Rectangle {
+  return getBounds(strokes.map(({ points }) => points));
+}

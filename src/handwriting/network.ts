@@ -1,0 +1,53 @@
+/** A fully connected layer as the training script stores it. */
+export interface EncodedLayer {
+  /** Base64 of int8 weights, one row of `biases.length` weights per input. */
+  weights: string;
+  /** The factor from int8 to real weights, per output. */
+  scales: number[];
+  biases: number[];
+}
+
+export interface Layer extends Omit<EncodedLayer, 'weights'> {
+  weights: Int8Array;
+}
+
+export function decodeLayer({ weights, scales, biases }: EncodedLayer): Layer {
+  const bytes = atob(weights);
+  const decodedWeights = new Int8Array(bytes.length);
+  for (let index = 0; index < bytes.length; index++) {
+    decodedWeights[index] = bytes.charCodeAt(index);
+  }
+  return { weights: decodedWeights, scales, biases };
+}
+
+function applyLayer({ weights, scales, biases }: Layer, inputs: ArrayLike<number>): number[] {
+  // Skipping inputs that are not positive is the ReLU, and saves two thirds of the multiplications.
+  const activeInputs: number[] = [];
+  const rowOffsets: number[] = [];
+  for (let index = 0; index < inputs.length; index++) {
+    const input = inputs[index] ?? 0;
+    if (input <= 0) continue;
+    activeInputs.push(input);
+    rowOffsets.push(index * biases.length);
+  }
+  const activeCount = activeInputs.length;
+  return biases.map((bias, outputIndex) => {
+    let sum = 0;
+    for (let index = 0; index < activeCount; index++) {
+      sum += (activeInputs[index] ?? 0) * (weights[(rowOffsets[index] ?? 0) + outputIndex] ?? 0);
+    }
+    return sum * (scales[outputIndex] ?? 0) + bias;
+  });
+}
+
+/** Runs a multilayer perceptron with ReLU activations on non-negative `features`. */
+export function computeLogits(layers: readonly Layer[], features: ArrayLike<number>): number[] {
+  return Array.from(layers.reduce((inputs, layer) => applyLayer(layer, inputs), features));
+}
+
+export function computeSoftmax(logits: readonly number[], temperature: number): number[] {
+  const maxLogit = Math.max(...logits);
+  const exponentials = logits.map((logit) => Math.exp((logit - maxLogit) / temperature));
+  const sum = exponentials.reduce((total, value) => total + value, 0);
+  return exponentials.map((value) => value / sum);
+}

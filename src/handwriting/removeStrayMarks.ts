@@ -1,0 +1,22 @@
+import type { Stroke } from '../domain/ink/stroke';
+import { getBounds, getGap, getLongerSide, getStrokeBounds } from './geometry';
+
+const MAX_MARK_SIZE_RATIO = 0.3;
+const MIN_MARK_GAP_RATIO = 0.2;
+
+/** Removes the strokes of one digit that are both small and far from its large strokes. */
+export function removeStrayMarks(strokes: readonly Stroke[]): Stroke[] {
+  const measuredStrokes = strokes
+    .filter(({ points }) => points.length > 0)
+    .map((stroke) => ({ stroke, bounds: getBounds([stroke.points]) }));
+  const maxSize = Math.max(...measuredStrokes.map(({ bounds }) => getLongerSide(bounds)));
+  const digitBounds = getStrokeBounds(
+    measuredStrokes
+      .filter(({ bounds }) => getLongerSide(bounds) >= maxSize * MAX_MARK_SIZE_RATIO)
+      .map(({ stroke }) => stroke),
+  );
+  const maxGap = getLongerSide(digitBounds) * MIN_MARK_GAP_RATIO;
+  return measuredStrokes
+    .filter(({ bounds }) => getGap(bounds, digitBounds) <= maxGap)
+    .map(({ stroke }) => stroke);
+}

@@ -1,0 +1,58 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import type { GestureTouchEvent } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import type { Point, Polyline, Rectangle, Size } from '../src/handwriting/geometry';
+import { createPadPaths } from './digitShapes';
+
+type TouchCallback = 'onTouchesDown' | 'onTouchesMove' | 'onTouchesUp' | 'onTouchesCancelled';
+type TouchCallbacks = Record<TouchCallback, (event: Partial<GestureTouchEvent>) => void>;
+
+const PHONE_PAD_SIZE = { width: 334, height: 440 };
+
+export function layOutPad(size: Size = PHONE_PAD_SIZE): void {
+  fireEvent(screen.getByTestId('writing-pad'), 'layout', {
+    nativeEvent: { layout: { x: 0, y: 0, ...size } },
+  });
+}
+
+/** The boxes from left to right, or the one line. */
+export function getPadFrames(): Rectangle[] {
+  if (screen.queryByTestId('writing-surface') === null) layOutPad();
+  return screen.getAllByTestId('writing-frame').map(({ props }) => {
+    const { left, top, width, height } = StyleSheet.flatten(props.style);
+    return { x: left, y: top, width, height };
+  });
+}
+
+/** `fireGestureHandler` sends no raw touches, so this calls the gesture's callback itself. */
+export function sendTouch(callback: TouchCallback, { x, y }: Point, id = 0): void {
+  const gesture = getByGestureTestId('writing-gesture') as unknown as {
+    config: { enabled?: boolean };
+    handlers: TouchCallbacks;
+  };
+  if (gesture.config.enabled === false) return;
+  gesture.handlers[callback]({ changedTouches: [{ id, x, y, absoluteX: x, absoluteY: y }] });
+}
+
+/** Draws each polyline as one stroke, in the coordinates of `getPadFrames`. */
+export async function drawPaths(polylines: readonly Polyline[]): Promise<void> {
+  for (const polyline of polylines) {
+    await act(async () => {
+      polyline.forEach((point, index) => {
+        sendTouch(index === 0 ? 'onTouchesDown' : 'onTouchesMove', point);
+        if (index === polyline.length - 1) sendTouch('onTouchesUp', point);
+      });
+    });
+  }
+}
+
+/**
+ * Writes `digits` on the rendered pad; a space leaves a box empty. `order` lists the digits' indices
+ * in writing order: `writeDigits('47', [1, 0])` writes the 7 first.
+ */
+export async function writeDigits(digits: string, order?: readonly number[]): Promise<void> {
+  const digitPaths = createPadPaths(digits, getPadFrames());
+  await drawPaths(order?.flatMap((index) => digitPaths[index] ?? []) ?? digitPaths.flat());
+}
