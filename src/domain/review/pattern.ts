@@ -20,7 +20,7 @@ export type Pattern = (typeof PATTERNS)[number];
 export type PatternRatios = Record<Pattern, Ratio>;
 
 export const MIN_PATTERN_BASE = 10;
-export const MIN_PATTERN_COUNT = 3;
+const MIN_PATTERN_COUNT = 3;
 const MIN_PATTERN_SHARE = 0.2;
 
 function getReversalPattern(direction: Direction): Pattern {

@@ -12,7 +12,7 @@ export interface PossibleErrors {
 
 const HELP_LEVEL_WITHOUT_BOXES = 3;
 
-export function isSpokenFormDirection(direction: Direction): boolean {
+function isAnsweredInWords(direction: Direction): boolean {
   return direction !== 'hear_write' && !isMaterialDirection(direction);
 }
 
@@ -39,7 +39,7 @@ export function findPossibleErrors(task: PracticeTask): PossibleErrors {
   const { number } = task;
   const thousands = Math.floor(number / 1000);
   // The reversal of 40 is "04", which no number word expresses.
-  const allowsLeadingZero = !isSpokenFormDirection(task.direction);
+  const allowsLeadingZero = !isAnsweredInWords(task.direction);
   return {
     lowerReversal: isReversible(number, allowsLeadingZero),
     thousandsReversal: isReversible(thousands, allowsLeadingZero),
