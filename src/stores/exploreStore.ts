@@ -7,20 +7,32 @@ import {
   type MaterialCounts,
 } from '../domain/numbers/material';
 import type { NumberRange } from '../domain/numbers/numberRange';
+import { getLimitSentence } from '../domain/speech/sentences/exploreSentences';
 
-/** An action that returns false would have exceeded the range, and has changed nothing. */
+/** What the owl says about an input that changed nothing. */
+export interface Notice {
+  sentence: string;
+  /** The range maximum, shown in digits for a child who cannot read. */
+  limit?: NumberRange;
+}
+
+/** An action that would exceed the range keeps the number and shows the limit. */
 export interface ExploreState {
   range: NumberRange;
   /** The number. Every panel derives from it. */
   counts: MaterialCounts;
   /** Increases when anything but the writing pad changes the number, which outdates the ink. */
   inkRevision: number;
-  setCounts: (counts: MaterialCounts) => boolean;
-  setValue: (value: number) => boolean;
-  setWrittenValue: (value: number) => boolean;
-  appendDigit: (digit: number) => boolean;
+  notice: Notice | null;
+  setCounts: (counts: MaterialCounts) => void;
+  setValue: (value: number) => void;
+  setWrittenValue: (value: number) => void;
+  appendDigit: (digit: number) => void;
   deleteDigit: () => void;
   toggleCard: (cardValue: number) => void;
+  showLimit: () => void;
+  showNotice: (sentence: string) => void;
+  hideNotice: () => void;
 }
 
 export type ExploreStore = StoreApi<ExploreState>;
@@ -35,31 +47,30 @@ export function createExploreStore(range: NumberRange): ExploreStore {
     range,
     counts: createMaterialCounts(0),
     inkRevision: 0,
+    notice: null,
 
     setCounts: (counts) => {
-      const value = getMaterialValue(counts);
-      if (value > range) return false;
-      const hasValueChanged = value !== selectValue(get());
-      set({ counts, inkRevision: get().inkRevision + (hasValueChanged ? 1 : 0) });
-      return true;
+      const hasValueChanged = getMaterialValue(counts) !== selectValue(get());
+      set({ counts, inkRevision: get().inkRevision + (hasValueChanged ? 1 : 0), notice: null });
     },
 
-    setValue: (value) => value <= range && get().setCounts(createMaterialCounts(value)),
+    setValue: (value) => {
+      if (value > range) get().showLimit();
+      else get().setCounts(createMaterialCounts(value));
+    },
 
     setWrittenValue: (value) => {
-      if (value > range) return false;
-      if (value !== selectValue(get())) set({ counts: createMaterialCounts(value) });
-      return true;
+      if (value > range) get().showLimit();
+      else if (value !== selectValue(get())) {
+        set({ counts: createMaterialCounts(value), notice: null });
+      }
     },
 
     appendDigit: (digit) => get().setValue(selectValue(get()) * 10 + digit),
-
-    deleteDigit: () => {
-      get().setValue(Math.floor(selectValue(get()) / 10));
-    },
-
-    toggleCard: (cardValue) => {
-      get().setValue(toggleCard(selectValue(get()), cardValue, range));
-    },
+    deleteDigit: () => get().setValue(Math.floor(selectValue(get()) / 10)),
+    toggleCard: (cardValue) => get().setValue(toggleCard(selectValue(get()), cardValue, range)),
+    showLimit: () => set({ notice: { sentence: getLimitSentence(range), limit: range } }),
+    showNotice: (sentence) => set({ notice: { sentence } }),
+    hideNotice: () => set({ notice: null }),
   }));
 }

@@ -1,0 +1,57 @@
+import type { Size } from '../material/geometry';
+import { splitNumberWord } from '../numbers/numberWord';
+
+/** In em. */
+interface FontMetrics {
+  letterWidth: number;
+  lineHeight: number;
+}
+
+interface NumberType {
+  digitSize: number;
+  wordSize: number;
+}
+
+const MIN_WORD_SIZE = 12;
+const MAX_WORD_SIZE = 40;
+const MIN_DIGIT_SIZE = 26;
+const MAX_DIGIT_SIZE = 140;
+/** One word on two lines is harder to see as one word, so it first shrinks to this size. */
+const MIN_SINGLE_LINE_SIZE = 18;
+const UNDERLINE_HEIGHT = 4;
+const DIGIT_TO_WORD_RATIO = 2.2;
+
+function countLines(segmentLengths: readonly number[], lettersPerLine: number): number {
+  let lineCount = 1;
+  let letterCount = 0;
+  for (const segmentLength of segmentLengths) {
+    if (letterCount > 0 && letterCount + segmentLength > lettersPerLine) {
+      lineCount += 1;
+      letterCount = 0;
+    }
+    letterCount += segmentLength;
+  }
+  return lineCount;
+}
+
+/** The font sizes at which the digits of `value` and its wrapped word fill `size` together. */
+export function fitNumberType(value: number, size: Size, metrics: FontMetrics): NumberType {
+  const segmentLengths = splitNumberWord(value).map(({ text }) => text.length);
+  const letterCount = segmentLengths.reduce((sum, length) => sum + length);
+  const getDigitSize = (wordSize: number): number => {
+    const lineCount = countLines(segmentLengths, size.width / (wordSize * metrics.letterWidth));
+    const wordHeight = lineCount * (wordSize * metrics.lineHeight + UNDERLINE_HEIGHT);
+    return Math.floor((size.height - wordHeight) / metrics.lineHeight);
+  };
+
+  const singleLineSize = Math.floor(size.width / (letterCount * metrics.letterWidth));
+  let wordSize = Math.min(
+    MAX_WORD_SIZE,
+    singleLineSize >= MIN_SINGLE_LINE_SIZE ? singleLineSize : 1.5 * MIN_SINGLE_LINE_SIZE,
+  );
+  while (wordSize > MIN_WORD_SIZE && getDigitSize(wordSize) < DIGIT_TO_WORD_RATIO * wordSize) {
+    wordSize -= 1;
+  }
+  const digitSize = Math.min(Math.max(getDigitSize(wordSize), MIN_DIGIT_SIZE), MAX_DIGIT_SIZE);
+  return { digitSize, wordSize };
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { Owl } from '../../../components/ui/Owl';
+import { PressableSurface } from '../../../components/ui/PressableSurface';
+import { Text } from '../../../components/ui/Text';
+import { countDigits } from '../../../domain/numbers/placeValue';
+import { EXPLORE_SENTENCES } from '../../../domain/speech/sentences/exploreSentences';
+import { createSentenceSpeech } from '../../../domain/speech/speechSegment';
+import { useSpeech } from '../../../hooks/useSpeech';
+import { spacing } from '../../../theme/theme';
+
+interface NoReversalCardProps {
+  value: number;
+}
+
+/** Says why `value` has no Umkehrzahl. A tap speaks the sentence. */
+export function NoReversalCard({ value }: NoReversalCardProps): ReactElement {
+  const { speak } = useSpeech();
+  const sentence =
+    countDigits(value) === 1 ? EXPLORE_SENTENCES.singleDigit : EXPLORE_SENTENCES.equalDigits;
+  return (
+    <Card tone="reward" style={styles.card}>
+      <PressableSurface
+        aria-label={sentence}
+        variant="flat"
+        style={styles.content}
+        onPress={() => void speak(createSentenceSpeech(sentence))}
+      >
+        <Owl pose="think" size={60} />
+        <Text variant="label" isCentred>
+          {sentence}
+        </Text>
+        <Icon name="volume-high" />
+      </PressableSurface>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, paddingVertical: spacing.xs, paddingHorizontal: 6 },
+  content: { flex: 1, gap: spacing.xs },
+});
