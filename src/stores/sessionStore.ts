@@ -1,4 +1,3 @@
-import { nanoid } from 'nanoid/non-secure';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
@@ -23,6 +22,7 @@ import { createSession, type EventStamp } from '../domain/practice/sessionRecord
 import type { Profile } from '../domain/profiles/profile';
 import { createProfileStats } from '../domain/profiles/profileStats';
 import { createSeededRandom, drawSeed, type RandomSource } from '../domain/random';
+import { createId } from '../storage/createId';
 import type { ProfileStore } from './profileStore';
 
 /** A session belongs to the profile that is active at its start, and stays until the next start. */
@@ -50,7 +50,7 @@ interface SessionStoreDependencies {
 }
 
 function createStamp(): EventStamp {
-  return { id: nanoid(), at: new Date().toISOString() };
+  return { id: createId(), at: new Date().toISOString() };
 }
 
 export function createSessionStore({

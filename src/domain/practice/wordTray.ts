@@ -1,9 +1,9 @@
+import { isCardSpeech } from '../numbers/parseTranscript';
 import { MAX_NUMBER } from '../numbers/numberRange';
 import { formatNumberWord, splitNumberWord } from '../numbers/numberWord';
 import { findReversedDigits } from '../numbers/reversal';
 import { exchangeTeenTy, listTeenTyPairs } from '../numbers/teenTy';
 import { shuffleElements, type RandomSource } from '../random';
-import { createCardSpeech } from '../speech/speechSegment';
 
 export type BuiltWord = { kind: 'answer'; answer: string } | { kind: 'card_speech' };
 
@@ -73,9 +73,6 @@ function parsePieces(builtPieces: readonly string[]): number | null {
 export function readBuiltWord(pieces: readonly string[], target: number): BuiltWord {
   const value = parsePieces(pieces);
   if (value !== null) return { kind: 'answer', answer: String(value) };
-  const word = pieces.join('');
-  const cardWord = createCardSpeech(target)
-    .map((segment) => segment.text)
-    .join('');
-  return word === cardWord ? { kind: 'card_speech' } : { kind: 'answer', answer: word };
+  if (isCardSpeech(pieces.join(' '), target)) return { kind: 'card_speech' };
+  return { kind: 'answer', answer: pieces.join('') };
 }

@@ -1,3 +1,18 @@
 export const DETECTIVE_SENTENCES = {
+  invitation: 'Findest du die Fallen?',
+  rules: 'Manchmal passen Zahl und Wort nicht zusammen. Schau und hör genau hin!',
   question: 'Passen Zahl und Wort?',
+  howToAnswer: 'Tippe auf den Haken, wenn sie passen. Sonst auf das Kreuz.',
+  trapFound: 'Falle entdeckt!',
+  trapMissed: 'Das war eine Falle.',
+  matchFound: 'Richtig, das passt!',
+  matchMissed: 'Doch, das passt.',
+  reversalName: 'Zahlendreher!',
+  reversalHint: 'Zwei Ziffern sind vertauscht.',
+  teenTyName: 'Zehn oder zig?',
+  teenTyHint: 'Das klingt fast gleich.',
+  zeroName: 'Null verrutscht!',
+  zeroHint: 'Eine Null verändert die Zahl.',
+  numberIs: 'Die Zahl heißt:',
+  wordIs: 'Das Wort war aber:',
 } as const;
