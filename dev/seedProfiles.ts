@@ -10,8 +10,11 @@ import {
 import { AVATAR_COLOURS, type Profile } from '../src/domain/profiles/profile';
 import type { GestureName } from '../src/domain/profiles/profileStats';
 import type { KeyValueStore } from '../src/services/keyValueStore';
-import { createProfileCatalog, type ProfileDraft } from '../src/storage/profileCatalog';
-import type { ProfileRepository } from '../src/storage/profileRepository';
+import {
+  createProfileCatalog,
+  type ProfileCatalog,
+  type ProfileDraft,
+} from '../src/storage/profileCatalog';
 
 type TaskSeed = Omit<PracticeTask, 'profileId'> | Omit<DetectiveTask, 'profileId'>;
 
@@ -42,10 +45,33 @@ function deriveSessions(tasks: readonly Task[]): Session[] {
   return [...sessions.values()];
 }
 
-function addHistory(repository: ProfileRepository, taskSeeds: readonly TaskSeed[]): void {
+async function saveCatalog(catalog: ProfileCatalog): Promise<void> {
+  if (!(await catalog.save())) throw new Error('keyValueStore rejected a write of the seeds');
+}
+
+async function seedProfile(
+  catalog: ProfileCatalog,
+  seed: ProfileSeed & ProfileDraft,
+): Promise<Profile> {
+  const { tasks: taskSeeds = [], repeatItems = [], helpStates, seenGestures = [], ...draft } = seed;
+  const repository = catalog.addProfile(draft);
   const profileId = repository.getProfile().id;
+
   const tasks = taskSeeds.map((task) => ({ ...task, profileId }));
-  repository.addTasks(tasks, deriveSessions(tasks));
+  if (tasks.length > 0) {
+    // The last task has a save of its own, which leaves the journal as short as in real use.
+    repository.addTasks(tasks.slice(0, -1), deriveSessions(tasks));
+    await saveCatalog(catalog);
+    repository.addTasks(tasks.slice(-1), []);
+  }
+  repository.updateRepeatItems(() => repeatItems.map((item) => ({ ...item, profileId })));
+  repository.updateStats((stats) => ({
+    ...stats,
+    helpStates: { ...stats.helpStates, ...helpStates },
+    seenGestures: [...seenGestures],
+  }));
+  await saveCatalog(catalog);
+  return repository.getProfile();
 }
 
 /** Adds profiles through the app's own storage code, as if the children had practised. */
@@ -56,24 +82,10 @@ export async function seedProfiles(
   const catalog = createProfileCatalog(keyValueStore);
   await catalog.load();
 
-  const profiles = seeds.map((seed, index) => {
-    const { tasks = [], repeatItems = [], helpStates, seenGestures = [], ...draft } = seed;
+  const profiles: Profile[] = [];
+  for (const [index, seed] of seeds.entries()) {
     const colour = AVATAR_COLOURS[index % AVATAR_COLOURS.length] ?? AVATAR_COLOURS[0];
-    const repository = catalog.addProfile({ colour, ...draft });
-    const profile = repository.getProfile();
-
-    if (tasks.length > 0) addHistory(repository, tasks);
-    repository.updateRepeatItems(() =>
-      repeatItems.map((item) => ({ ...item, profileId: profile.id })),
-    );
-    repository.updateStats((stats) => ({
-      ...stats,
-      helpStates: { ...stats.helpStates, ...helpStates },
-      seenGestures: [...seenGestures],
-    }));
-    return profile;
-  });
-
-  if (!(await catalog.save())) throw new Error('keyValueStore rejected a write of the seeds');
+    profiles.push(await seedProfile(catalog, { colour, ...seed }));
+  }
   return profiles;
 }
