@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import { StyleSheet } from 'react-native';
 import type { GestureTouchEvent } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -36,10 +37,21 @@ export function sendTouch(callback: TouchCallback, { x, y }: Point, id = 0): voi
   gesture.handlers[callback]({ changedTouches: [{ id, x, y, absoluteX: x, absoluteY: y }] });
 }
 
+/** Runs `sendTouches` and lets the strokes that it ends reach React, with real or fake timers. */
+export async function actOnPad(sendTouches: () => void): Promise<void> {
+  await act(async () => {
+    // The gesture takes the callbacks of the last render in a real immediate.
+    await waitForImmediate();
+    sendTouches();
+    // scheduleOnRN queues a microtask, which fake timers hold back.
+    if ('clock' in setTimeout) jest.runAllTicks();
+  });
+}
+
 /** Draws each polyline as one stroke, in the coordinates of `getPadFrames`. */
 export async function drawPaths(polylines: readonly Polyline[]): Promise<void> {
   for (const polyline of polylines) {
-    await act(async () => {
+    await actOnPad(() => {
       polyline.forEach((point, index) => {
         sendTouch(index === 0 ? 'onTouchesDown' : 'onTouchesMove', point);
         if (index === polyline.length - 1) sendTouch('onTouchesUp', point);

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Polyline, Rectangle } from '../../src/handwriting/geometry';
 import { createPadPaths } from '../../test/digitShapes';
+import { touchPath } from './touch';
 
 /** The visible boxes from left to right, or the one line, in page coordinates. */
 export async function getPadFrames(page: Page): Promise<Rectangle[]> {
@@ -14,15 +15,7 @@ export async function getPadFrames(page: Page): Promise<Rectangle[]> {
 
 /** Draws each polyline as one stroke with touch events. */
 export async function drawPaths(page: Page, polylines: readonly Polyline[]): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  for (const polyline of polylines) {
-    for (const [index, { x, y }] of polyline.entries()) {
-      const type = index === 0 ? 'touchStart' : 'touchMove';
-      await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
-    }
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  }
-  await session.detach();
+  for (const polyline of polylines) await touchPath(page, polyline);
 }
 
 /**

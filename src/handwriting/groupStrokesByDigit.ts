@@ -6,24 +6,19 @@ import { NON_DIGIT_CLASS } from './inkClasses';
 import { memoiseByStrokes } from './memoiseByStrokes';
 import { clusterStrokes, type StrokeCluster } from './strokeClusters';
 
-// Costs are negative log probabilities, and lengths are fractions of the digit height.
-export const P = {
-  bias: 4,
-  gapW: 18,
-  centreW: 6,
-  overlapW: 2,
-  maxWidth: 1.2,
-  widthW: 4,
-  minHeight: 0.7,
-  heightW: 10,
-  maxShape: 8,
-  nd: 1,
-  top: 0.5,
-  maxGap: 0.4,
-};
+// Costs are negative log probabilities, and lengths are fractions of the digit height. The values
+// are chosen on numbers composed from held-out training writers.
+const JOIN_WEIGHTS = { bias: 3.6, inkDistance: -18, centreDistance: -6, overlap: 4.5 };
+const MAX_GAP_IN_DIGIT = 0.4;
+const MAX_USUAL_WIDTH = 1.2;
+const EXCESS_WIDTH_WEIGHT = 5;
+const MIN_USUAL_HEIGHT = 0.7;
+const MISSING_HEIGHT_WEIGHT = 13;
+const SHAPE_WEIGHT = 1.8;
+const MAX_SHAPE_COST = 10;
 const MAX_CLUSTERS_PER_DIGIT = 8;
 /** In layout points. */
-const MAX_DOT_SIZE = 6;
+const MAX_DOT_SIZE = 8;
 
 function computeSoftplus(value: number): number {
   return Math.log(1 + Math.exp(value));
@@ -31,45 +26,51 @@ function computeSoftplus(value: number): number {
 
 /** How little `strokes` look like exactly one digit. */
 const computeShapeCost = memoiseByStrokes((strokes) => {
-  const probabilities = classifyInk(strokes.map(({ points }) => points));
-  if (probabilities === null) return [1, 0];
-  return [
-    probabilities[NON_DIGIT_CLASS] ?? 0,
-    Math.max(...probabilities.slice(0, NON_DIGIT_CLASS)),
-  ];
+  const probabilities = classifyInk(strokes.map(({ points }) => points)) ?? [];
+  const bestProbability = Math.max(0, ...probabilities.slice(0, NON_DIGIT_CLASS));
+  return Math.min(MAX_SHAPE_COST, -SHAPE_WEIGHT * Math.log(bestProbability));
 });
 
-/** The log odds that the clusters on both sides of `index` belong to one digit. */
+/** The log odds that the cluster at `index` and the one before it belong to one digit. */
 function computeJoinLogOdds(
   clusters: readonly StrokeCluster[],
   index: number,
   digitHeight: number,
 ): number {
-  const left = clusters.slice(Math.max(0, index - 2), index);
-  const right = clusters.slice(index, index + 2);
-  const leftPoints = left.flatMap(({ outline }) => outline);
-  const rightPoints = right.flatMap(({ outline }) => outline);
+  const previous = clusters[index - 1];
+  const current = clusters[index];
+  if (previous === undefined || current === undefined) return -Infinity;
+  const leftPoints = clusters
+    .slice(Math.max(0, index - 2), index)
+    .flatMap(({ outline }) => outline);
+  const rightPoints = clusters.slice(index, index + 2).flatMap(({ outline }) => outline);
   const leftBounds = getBounds([leftPoints]);
   const overlap = (leftBounds.x + leftBounds.width - getBounds([rightPoints]).x) / digitHeight;
-  if (overlap < -P.maxGap) return -Infinity;
-  const gap = getMinDistance(leftPoints, rightPoints) / digitHeight;
-  const centreDistance = ((right[0]?.centreX ?? 0) - (left.at(-1)?.centreX ?? 0)) / digitHeight;
-  return P.bias - P.gapW * gap - P.centreW * centreDistance + P.overlapW * overlap;
+  if (overlap < -MAX_GAP_IN_DIGIT) return -Infinity;
+  return (
+    JOIN_WEIGHTS.bias +
+    (JOIN_WEIGHTS.inkDistance * getMinDistance(leftPoints, rightPoints)) / digitHeight +
+    (JOIN_WEIGHTS.centreDistance * (current.centreX - previous.centreX)) / digitHeight +
+    JOIN_WEIGHTS.overlap * overlap
+  );
 }
 
 function computeSizeCost(clusters: readonly StrokeCluster[], digitHeight: number): number {
   const { width, height } = getBounds(clusters.map(({ outline }) => outline));
   return (
-    P.widthW * Math.max(0, width / digitHeight - P.maxWidth) +
-    P.heightW * Math.max(0, P.minHeight - height / digitHeight)
+    EXCESS_WIDTH_WEIGHT * Math.max(0, width / digitHeight - MAX_USUAL_WIDTH) +
+    MISSING_HEIGHT_WEIGHT * Math.max(0, MIN_USUAL_HEIGHT - height / digitHeight)
   );
 }
 
+/**
+ * Splits the ink of a free line into digits, from left to right, and leaves out stray marks. Only
+ * position and shape count, never time. Where the layout is ambiguous, as for a two-stroke 4 or two
+ * digits that touch, the network decides. Each group keeps the order of `strokes`.
+ */
 export function groupStrokesByDigit(strokes: Stroke[]): Stroke[][] {
   const { clusters, digitHeight } = clusterStrokes(strokes);
-  const joinLogOdds = clusters.map((_, index) =>
-    index === 0 ? -Infinity : computeJoinLogOdds(clusters, index, digitHeight),
-  );
+  const joinLogOdds = clusters.map((_, index) => computeJoinLogOdds(clusters, index, digitHeight));
 
   function listStrokes({ start, end }: Span): Stroke[] {
     const members = new Set(clusters.slice(start, end).flatMap((cluster) => cluster.strokes));
@@ -85,15 +86,13 @@ export function groupStrokesByDigit(strokes: Stroke[]): Stroke[][] {
     return cutCost + joinCost + computeSizeCost(clusters.slice(start, end), digitHeight);
   }
 
-  return findCheapestPartition(
+  const spans = findCheapestPartition(
     clusters.length,
     MAX_CLUSTERS_PER_DIGIT,
     computeLayoutCost,
-    (span) => {
-      const [nd = 0, top = 0] = computeShapeCost(listStrokes(span));
-      return Math.min(P.maxShape, -P.nd * Math.log(1 - nd + 1e-9) - P.top * Math.log(top + 1e-9));
-    },
-  )
+    (span) => computeShapeCost(listStrokes(span)),
+  );
+  return spans
     .map(listStrokes)
     .filter((group) => getLongerSide(getStrokeBounds(group)) > MAX_DOT_SIZE);
 }

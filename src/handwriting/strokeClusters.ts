@@ -82,6 +82,12 @@ function isTall({ bounds }: MeasuredStroke, digitHeight: number): boolean {
   return bounds.height >= MIN_TALL_HEIGHT * digitHeight && !isBar;
 }
 
+/** A palm rests above or below the digits. With no digit yet, any height is on the line. */
+function isOnLine(bounds: Rectangle, lineBounds: Rectangle): boolean {
+  const { y } = getCentre(bounds);
+  return lineBounds.height === 0 || (y >= lineBounds.y && y <= lineBounds.y + lineBounds.height);
+}
+
 function createCluster({ stroke, outline, bounds }: MeasuredStroke): StrokeCluster {
   return { strokes: [stroke], outline: [...outline], centreX: getCentre(bounds).x };
 }
@@ -124,6 +130,7 @@ export function clusterStrokes(strokes: readonly Stroke[]): {
   const clusters = measuredStrokes
     .filter((stroke) => isTall(stroke, digitHeight))
     .map(createCluster);
+  const lineBounds = getBounds(clusters.map(({ outline }) => outline));
 
   for (const shortStroke of measuredStrokes.filter((stroke) => !isTall(stroke, digitHeight))) {
     const size = getLongerSide(shortStroke.bounds) / digitHeight;
@@ -132,7 +139,7 @@ export function clusterStrokes(strokes: readonly Stroke[]): {
     if (owner !== undefined) {
       owner.strokes.push(shortStroke.stroke);
       if (size > MAX_DOT_SIZE) owner.outline.push(...shortStroke.outline);
-    } else if (size > MAX_STRAY_SIZE) {
+    } else if (size > MAX_STRAY_SIZE && isOnLine(shortStroke.bounds, lineBounds)) {
       clusters.push(createCluster(shortStroke));
     }
   }
