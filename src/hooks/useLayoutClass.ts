@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../theme/theme';
+import { sizes, spacing } from '../theme/theme';
 
 interface LayoutClass {
   isTablet: boolean;
@@ -12,7 +12,6 @@ interface LayoutClass {
   gap: number;
 }
 
-export const MIN_TABLET_SIDE = 600;
 const MIN_REGULAR_HEIGHT = 700;
 
 export function useLayoutClass(): LayoutClass {
@@ -20,7 +19,7 @@ export function useLayoutClass(): LayoutClass {
   const insets = useSafeAreaInsets();
   const isShort = height - insets.top - insets.bottom < MIN_REGULAR_HEIGHT;
   return {
-    isTablet: Math.min(width, height) >= MIN_TABLET_SIDE,
+    isTablet: Math.min(width, height) >= sizes.minTabletSide,
     isLandscape: width > height,
     isShort,
     gap: isShort ? spacing.sm : spacing.md,

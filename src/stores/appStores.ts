@@ -1,4 +1,5 @@
 import type { Services } from '../services/services';
+import { createAdultGateStore, type AdultGateStore } from './adultGateStore';
 import { createMicrophoneStore, type MicrophoneStore } from './microphoneStore';
 import { createProfileStore, type ProfileStore } from './profileStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
@@ -9,6 +10,7 @@ export interface AppStores {
   sessionStore: SessionStore;
   speechStore: SpeechStore;
   microphoneStore: MicrophoneStore;
+  adultGateStore: AdultGateStore;
 }
 
 export function createAppStores({ keyValueStore, listener, random, speaker }: Services): AppStores {
@@ -18,5 +20,6 @@ export function createAppStores({ keyValueStore, listener, random, speaker }: Se
     sessionStore: createSessionStore({ profileStore, random }),
     speechStore: createSpeechStore(speaker),
     microphoneStore: createMicrophoneStore(listener),
+    adultGateStore: createAdultGateStore(),
   };
 }

@@ -71,7 +71,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 
 export const radii = { card: 24, tile: 20, button: 16, small: 12, pill: 999 } as const;
 
-export const sizes = { touchTarget: 48, contentWidth: 720 } as const;
+export const sizes = { touchTarget: 48, contentWidth: 720, minTabletSide: 600 } as const;
 
 export const shadows = {
   card: '0 6px 14px rgba(15, 23, 42, 0.06)',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDigits, hasGapBefore } from '../../domain/numbers/digitString';
+import { PLACE_VALUE_LABELS } from '../../domain/numbers/placeValue';
 import { useElementSize } from '../../hooks/useElementSize';
 import { useIsPlaceValueSpoken } from '../../hooks/useSpokenPart';
 import { getPlaceColours, radii } from '../../theme/theme';
@@ -13,6 +14,8 @@ interface NumberDigitsProps {
   /** The digits shrink below it to fit the parent's width. */
   maxFontSize: number;
   isColoured?: boolean;
+  /** Shows Z, E and so on above the digits. */
+  hasLabels?: boolean;
   /** Screen readers name each digit, where the number word is the answer. */
   isSpelledOut?: boolean;
 }
@@ -24,6 +27,7 @@ export function NumberDigits({
   value,
   maxFontSize,
   isColoured = true,
+  hasLabels = false,
   isSpelledOut = false,
 }: NumberDigitsProps): ReactElement {
   const { width, onLayout } = useElementSize();
@@ -47,6 +51,7 @@ export function NumberDigits({
           placeValue={digits.length - 1 - index}
           fontSize={fontSize}
           isColoured={isColoured}
+          label={hasLabels ? PLACE_VALUE_LABELS[digits.length - 1 - index] : undefined}
           hasGap={hasGapBefore(index, digits.length)}
         />
       ))}
@@ -60,6 +65,7 @@ interface DigitProps {
   placeValue: number;
   fontSize: number;
   isColoured: boolean;
+  label: string | undefined;
   hasGap: boolean;
 }
 
@@ -69,6 +75,7 @@ function Digit({
   placeValue,
   fontSize,
   isColoured,
+  label,
   hasGap,
 }: DigitProps): ReactElement {
   const isSpoken = useIsPlaceValueSpoken(value, placeValue);
@@ -81,6 +88,16 @@ function Digit({
         isSpoken && { backgroundColor: tint },
       ]}
     >
+      {label && (
+        <SchoolText
+          fontSize={Math.max(12, fontSize * 0.2)}
+          colour={text}
+          isCentred
+          style={{ marginBottom: -fontSize * 0.14 }}
+        >
+          {label}
+        </SchoolText>
+      )}
       <SchoolText fontSize={fontSize} colour={text}>
         {digit}
       </SchoolText>

@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type LayoutRectangle,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import {
   formatNumberWord,
@@ -20,6 +27,7 @@ interface NumberWordProps {
   alignment?: 'center' | 'flex-start';
   /** Segments that stay marked while nothing is spoken. */
   markedSegmentIndexes?: readonly number[];
+  style?: StyleProp<ViewStyle>;
   onSegmentPress?: (segmentIndex: number) => void;
   onSegmentLayout?: (segmentIndex: number, layout: LayoutRectangle) => void;
 }
@@ -44,6 +52,7 @@ export function NumberWord({
   isColoured = true,
   alignment = 'center',
   markedSegmentIndexes = [],
+  style,
   onSegmentPress,
   onSegmentLayout,
 }: NumberWordProps): ReactElement {
@@ -59,7 +68,7 @@ export function NumberWord({
       accessibilityLanguage="de-DE"
       role="group"
       aria-label={word}
-      style={[styles.word, { justifyContent: alignment }, width === 0 && styles.unmeasured]}
+      style={[styles.word, { justifyContent: alignment }, width === 0 && styles.unmeasured, style]}
       onLayout={onLayout}
     >
       {splitNumberWord(value).map((segment, index) => {

@@ -11,7 +11,7 @@ export const PRACTICE_SENTENCES = {
   teenTyAdvice: 'Hör genau auf das Ende.',
   zeroAdvice: 'Achte auf die Nullen.',
   willRepeat: 'Die Zahl kommt später noch einmal.',
-  mirroredDigit: 'Schau, so herum schreibt man die',
+  mirroredDigit: 'So herum schreibt man die',
   swapDigits: 'Die Ziffern tauschen die Plätze.',
   contrastQuestion: 'Welche Zahl ist es?',
   contrastSolution: 'Diese Zahl ist es.',
