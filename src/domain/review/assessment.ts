@@ -31,3 +31,7 @@ export function assessTotals(totals: ReviewTotals): Assessment {
     ratios.some(isFrequent) || ratios.every((ratio) => ratio.base < MIN_PATTERN_BASE);
   return { kind: isUndecided ? 'too_few_tasks' : 'no_pattern' };
 }
+
+export function hasErrorPattern(assessment: Assessment): boolean {
+  return assessment.kind === 'patterns' && assessment.patterns[0] !== 'units_first';
+}

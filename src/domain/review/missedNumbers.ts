@@ -3,9 +3,9 @@ import type { Ratio } from './ratio';
 
 const MISSED_NUMBER_COUNT = 8;
 const CHART_CELL_COUNT = 100;
-const SHADES = ['few_misses', 'some_misses', 'many_misses'] as const;
+export const MISS_STATES = ['few_misses', 'some_misses', 'many_misses'] as const;
 
-export const CELL_STATES = ['not_practised', 'correct', ...SHADES] as const;
+export const CELL_STATES = ['not_practised', 'correct', ...MISS_STATES] as const;
 export type CellState = (typeof CELL_STATES)[number];
 
 export interface HundredChartCell {
@@ -71,10 +71,10 @@ export function createHundredChart(tally: NumberTally): HundredChartCell[] {
     { length: CHART_CELL_COUNT },
     (_, index) => tally.wrongAnswers.get(index + 1)?.length ?? 0,
   );
-  const maxMissCount = Math.max(SHADES.length, ...missCounts);
+  const maxMissCount = Math.max(MISS_STATES.length, ...missCounts);
   return missCounts.map((missCount, index) => {
     const number = index + 1;
-    const shade = SHADES[Math.ceil((missCount * SHADES.length) / maxMissCount) - 1];
+    const shade = MISS_STATES[Math.ceil((missCount * MISS_STATES.length) / maxMissCount) - 1];
     const stateWithoutMiss = tally.attemptCounts.has(number) ? 'correct' : 'not_practised';
     return { number, state: shade ?? stateWithoutMiss };
   });

@@ -2,9 +2,12 @@ import type { Assessment } from './assessment';
 import type { Pattern } from './pattern';
 import type { Ratio } from './ratio';
 import { formatPercent, formatRatio } from './reviewFormat';
+import type { ReviewTotals } from './reviewTotals';
 
 interface Finding {
   title: string;
+  /** The figure behind a pattern: "In 5 von 18 möglichen Aufgaben (28 %)". */
+  evidence?: string;
   hint: string;
 }
 
@@ -13,7 +16,7 @@ export const DISCLAIMER = 'Beobachtungshilfe, keine Diagnose';
 export const PERSISTENT_ERRORS_HINT =
   'Bleiben die Schwierigkeiten trotz Übung über mehrere Wochen bestehen, sprechen Sie mit der Lehrkraft oder der schulpsychologischen Beratung. Ob eine Rechenschwäche vorliegt, kann diese App nicht feststellen.';
 
-export const PATTERN_TEXTS: Record<Pattern, Finding> = {
+const PATTERN_TEXTS: Record<Pattern, Finding> = {
   reversal_dictation: {
     title: 'Zahlendreher im Diktat',
     hint: 'Zahlendreher sind anfangs häufig, denn wir sprechen die Einer vor den Zehnern. Lassen Sie das Kind das ganze Wort anhören und fragen Sie: „Wie viele Zehner hörst du?“ Dann legt es die Zahl mit Stangen und Würfeln und schreibt sie auf.',
@@ -48,7 +51,7 @@ export const PATTERN_TEXTS: Record<Pattern, Finding> = {
   },
 };
 
-export const ASSESSMENT_TEXTS: Record<Exclude<Assessment['kind'], 'patterns'>, Finding> = {
+const ASSESSMENT_TEXTS: Record<Exclude<Assessment['kind'], 'patterns'>, Finding> = {
   too_few_tasks: {
     title: 'Noch zu wenige Aufgaben',
     hint: 'Für einen Hinweis braucht es mindestens zehn Übungsaufgaben, in denen derselbe Fehler möglich war. Lassen Sie das Kind noch einige Runden üben.',
@@ -69,8 +72,16 @@ export function getAssessmentTitle(assessment: Assessment): string {
     : ASSESSMENT_TEXTS[assessment.kind].title;
 }
 
-/** The figure behind a hint: "In 5 von 18 möglichen Aufgaben (28 %)". */
-export function formatEvidence(pattern: Pattern, ratio: Ratio): string {
+function formatEvidence(pattern: Pattern, ratio: Ratio): string {
   const baseName = pattern === 'units_first' ? 'richtig gelösten Diktaten' : 'möglichen Aufgaben';
   return `In ${formatRatio(ratio)} ${baseName} (${formatPercent(ratio)})`;
+}
+
+/** One finding for each dominant pattern, or a single one that says why there is none. */
+export function listFindings(assessment: Assessment, totals: ReviewTotals): Finding[] {
+  if (assessment.kind !== 'patterns') return [ASSESSMENT_TEXTS[assessment.kind]];
+  return assessment.patterns.map((pattern) => ({
+    ...PATTERN_TEXTS[pattern],
+    evidence: formatEvidence(pattern, totals.patterns[pattern]),
+  }));
 }

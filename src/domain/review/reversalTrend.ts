@@ -1,7 +1,7 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
-import { createRatio, type Ratio } from './ratio';
+import { createRatio, getShare, type Ratio } from './ratio';
 
 const TREND_WEEK_COUNT = 8;
 
@@ -49,4 +49,9 @@ export function listTrendWeeks(tally: TrendTally): TrendWeek[] {
     .filter((week) => week.reversals.base > 0)
     .sort((first, second) => first.startMs - second.startMs)
     .slice(-TREND_WEEK_COUNT);
+}
+
+/** The share that fills the chart. At least a half, so that rare reversals look rare. */
+export function getTrendMaximum(weeks: readonly TrendWeek[]): number {
+  return Math.max(0.5, ...weeks.map((week) => getShare(week.reversals)));
 }

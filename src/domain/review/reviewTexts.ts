@@ -1,29 +1,18 @@
-import type { PairType } from './detectiveCounts';
 import type { WrongAnswerType } from './errorCounts';
+import type { CellState } from './missedNumbers';
 import type { ReviewPeriod } from './reviewPeriod';
-import type { ComparisonResult } from './wordMaterialComparison';
 
 /** The wording that the Review screen and the printed page share. */
 export const REVIEW_TEXTS = {
-  errorsByType: 'Fehler nach Art',
   errorsByDirection: 'Fehler nach Übung',
-  errorBase: 'Gezählt werden nur Aufgaben, in denen der jeweilige Fehler möglich war.',
+  errorsByDirectionNote: 'Fehler von möglichen Aufgaben. „–“: Der Fehler war nicht möglich.',
+  notPractised: 'Nicht geübt',
   missedNumbers: 'Häufig verfehlt',
   noMissedNumbers: 'Keine Zahl verfehlt.',
   hundredChart: 'Hundertertafel',
   trend: 'Zahlendreher pro Woche',
-  trendBase: 'Anteil an den möglichen Aufgaben in den letzten Übungswochen, jeweils ab Montag.',
+  trendNote: 'Dreher von möglichen Aufgaben in den letzten Übungswochen, jeweils ab Montag.',
   noTrend: 'Noch keine Aufgabe, in der ein Zahlendreher möglich war.',
-  comparison: 'Wort oder Material?',
-  wordReversals: 'Dreher mit Zahlwörtern',
-  materialReversals: 'Dreher mit Material',
-  writingOrder: 'Schreibrichtung im Diktat',
-  unitsFirst: 'Einer zuerst',
-  unitsBeforeTens: 'Einer vor Zehnern (ab drei Stellen)',
-  noDictation: 'Noch kein Diktat mit mehrstelligen Zahlen.',
-  detective: 'Detektiv',
-  detectiveCorrect: 'Richtig beurteilt',
-  noDetective: 'Noch keine Detektiv-Aufgaben.',
 } as const;
 
 export const PERIOD_LABELS: Record<ReviewPeriod, string> = {
@@ -39,17 +28,17 @@ export const ERROR_TYPE_LABELS: Record<WrongAnswerType, string> = {
   other: 'Andere',
 };
 
-export const DETECTIVE_ERROR_LABELS: Record<PairType, string> = {
-  reversal: 'Zahlendreher übersehen',
-  teen_ty: '-zehn / -zig übersehen',
-  zero_misplaced: 'Falsche Null übersehen',
-  match: 'Passendes Paar abgelehnt',
+export const ERROR_COLUMN_LABELS: Record<WrongAnswerType, string> = {
+  reversal: 'Dreher',
+  teen_ty: '-zehn/-zig',
+  zero_misplaced: 'Null',
+  other: 'Andere',
 };
 
-export const COMPARISON_TEXTS: Record<ComparisonResult, string> = {
-  too_few_tasks: 'Für den Vergleich braucht es auf beiden Seiten mindestens zehn Aufgaben.',
-  few_reversals: 'Zahlendreher häufen sich weder mit Zahlwörtern noch mit Material.',
-  language: 'Dreher häufen sich nur mit Zahlwörtern. Das deutet auf die Sprechweise hin.',
-  place_value:
-    'Dreher häufen sich auch mit Material. Das deutet auf das Stellenwertverständnis hin.',
+export const CELL_STATE_LABELS: Record<CellState, string> = {
+  not_practised: 'nicht geübt',
+  correct: 'immer richtig',
+  few_misses: 'selten verfehlt',
+  some_misses: 'öfter verfehlt',
+  many_misses: 'oft verfehlt',
 };

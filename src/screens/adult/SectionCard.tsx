@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../components/ui/Card';
+import { Text } from '../../components/ui/Text';
+import { spacing } from '../../theme/theme';
+
+interface SectionCardProps {
+  title: string;
+  children: ReactNode;
+}
+
+export function SectionCard({ title, children }: SectionCardProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="eyebrow">
+        {title}
+      </Text>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.lg, gap: spacing.md },
+});

@@ -1,0 +1,103 @@
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button } from '../../../components/ui/Button';
+import type { Profile } from '../../../domain/profiles/profile';
+import { cleanName, findNameProblem } from '../../../domain/profiles/profileName';
+import { describeRefusal } from '../../../domain/profiles/profileNameMessages';
+import { useProfileStore, useStores } from '../../../hooks/useStores';
+import { AdultScreenFrame } from '../AdultScreenFrame';
+import { ConfirmSheet } from '../ConfirmSheet';
+import { Notice } from '../Notice';
+import { SectionCard } from '../SectionCard';
+import { ColourPicker } from './ColourPicker';
+import { NAME_FIELD_LABEL, NameField } from './NameField';
+import { useDiscardQuestion } from './useDiscardQuestion';
+
+export function EditProfileForm({ profile }: { profile: Profile }): ReactElement {
+  const navigation = useNavigation();
+  const { profileStore } = useStores();
+  const profiles = useProfileStore((state) => state.profiles);
+  const [text, setText] = useState(profile.name);
+  const [colour, setColour] = useState(profile.colour);
+  const [isDeletionRequested, setIsDeletionRequested] = useState(false);
+
+  const name = cleanName(text);
+  const otherNames = profiles.filter(({ id }) => id !== profile.id).map((other) => other.name);
+  const problem = findNameProblem(name, otherNames);
+  const { discardSheet, allowLeaving } = useDiscardQuestion(
+    name !== profile.name || colour !== profile.colour,
+  );
+
+  function saveProfile(): void {
+    if (problem) return;
+    profileStore.getState().updateProfile(profile.id, { name, colour });
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function requestDeletion(): void {
+    Keyboard.dismiss();
+    setIsDeletionRequested(true);
+  }
+
+  function confirmDeletion(): void {
+    const { activeProfileId, deleteProfile } = profileStore.getState();
+    allowLeaving();
+    if (profile.id === activeProfileId) {
+      navigation
+        .getParent()
+        ?.dispatch(CommonActions.reset({ routes: [{ name: 'ProfilePicker' }] }));
+    } else {
+      navigation.dispatch(StackActions.popToTop());
+    }
+    deleteProfile(profile.id);
+  }
+
+  return (
+    <AdultScreenFrame
+      title="Profil bearbeiten"
+      footer={
+        <Button
+          label="Speichern"
+          icon="checkmark"
+          isDisabled={problem !== null}
+          onPress={saveProfile}
+        />
+      }
+    >
+      <SectionCard title={NAME_FIELD_LABEL}>
+        <NameField value={text} returnKeyType="done" onChangeText={setText} />
+        {problem && (
+          <Notice
+            icon="alert-circle-outline"
+            message={describeRefusal({ name, reason: problem })}
+          />
+        )}
+      </SectionCard>
+      <SectionCard title="Farbe">
+        <ColourPicker colour={colour} onChange={setColour} />
+      </SectionCard>
+      <Button
+        label="Profil löschen"
+        icon="trash-outline"
+        variant="secondary"
+        size="medium"
+        onPress={requestDeletion}
+      />
+      {isDeletionRequested && (
+        <ConfirmSheet
+          title={`„${profile.name}“ löschen?`}
+          message="Das Profil, alle gelösten Aufgaben und der Rückblick werden von diesem Gerät gelöscht. Das lässt sich nicht rückgängig machen."
+          confirmLabel="Endgültig löschen"
+          confirmIcon="trash-outline"
+          cancelLabel="Behalten"
+          onConfirm={confirmDeletion}
+          onCancel={() => setIsDeletionRequested(false)}
+        />
+      )}
+      {discardSheet}
+    </AdultScreenFrame>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../../../components/ui/Chip';
+import { SegmentedControl } from '../../../components/ui/SegmentedControl';
+import { Text } from '../../../components/ui/Text';
+import { DIRECTION_LABELS, DIRECTIONS } from '../../../domain/practice/direction';
+import { HELP_LEVELS, HELP_MODES } from '../../../domain/practice/task';
+import { useProfileStore } from '../../../hooks/useStores';
+import { spacing } from '../../../theme/theme';
+import { Caption } from '../Caption';
+import { HELP_MODE_DESCRIPTIONS } from '../helpDescriptions';
+import { Notice } from '../Notice';
+import { SectionCard } from '../SectionCard';
+import type { SettingProps } from './settingProps';
+
+const HELP_OPTIONS = HELP_MODES.map((value) => ({
+  value,
+  label: value === 'auto' ? 'Auto' : String(value),
+}));
+
+export function HelpCard({ profile, onChange }: SettingProps): ReactElement {
+  const helpStates = useProfileStore((state) => state.statsByProfileId[profile.id]?.helpStates);
+  return (
+    <SectionCard title="Hilfe">
+      <SegmentedControl
+        label="Hilfe"
+        options={HELP_OPTIONS}
+        selectedValue={profile.helpMode}
+        onChange={(helpMode) => onChange({ helpMode })}
+      />
+      <Caption>{HELP_MODE_DESCRIPTIONS[profile.helpMode]}</Caption>
+      {profile.helpMode === 'auto' && helpStates && (
+        <>
+          <View style={styles.levels}>
+            {DIRECTIONS.map((direction) => (
+              <View key={direction} accessible style={styles.row}>
+                <Text style={styles.direction}>{DIRECTION_LABELS[direction]}</Text>
+                <Chip label={`Stufe ${helpStates[direction].level}`} />
+              </View>
+            ))}
+          </View>
+          <Notice
+            icon="information-circle-outline"
+            tone="plain"
+            message={HELP_LEVELS.map((level) => HELP_MODE_DESCRIPTIONS[level]).join('\n')}
+          />
+        </>
+      )}
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  levels: { gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  direction: { flexShrink: 1 },
+});
