@@ -2,6 +2,7 @@ import { subDays } from 'date-fns/subDays';
 
 import { MAX_NUMBER } from '../src/domain/numbers/numberRange';
 import type { KeyValueStore } from '../src/services/keyValueStore';
+import { createProfileCatalog } from '../src/storage/profileCatalog';
 import { seedProfiles, type ProfileSeed } from './seedProfiles';
 import { LEARNERS } from './simulatedLearners';
 import { simulateHistory, type HistoryOptions } from './simulateHistory';
@@ -52,6 +53,11 @@ export function createDemoClass(now: Date): ProfileSeed[] {
   }));
 }
 
+/** Adds the children that `keyValueStore` lacks, so that a reload does not double the class. */
 export async function seedDemoClass(keyValueStore: KeyValueStore): Promise<void> {
-  await seedProfiles(keyValueStore, createDemoClass(new Date()));
+  const catalog = createProfileCatalog(keyValueStore);
+  await catalog.load();
+  const names = catalog.listRepositories().map((repository) => repository.getProfile().name);
+  const missingChildren = createDemoClass(new Date()).filter(({ name }) => !names.includes(name));
+  await seedProfiles(keyValueStore, missingChildren);
 }

@@ -53,6 +53,7 @@ export function AdultScreenFrame({
           <View style={styles.headerAction}>{headerAction}</View>
         </View>
         <ScrollView
+          testID="adult-content"
           keyboardShouldPersistTaps="handled"
           style={styles.scrollView}
           contentContainerStyle={[
