@@ -34,7 +34,6 @@ export function useInkGesture(
   function updateContacts(update: (current: Contact[]) => void): void {
     'worklet';
     contacts.modify((current) => {
-      'worklet';
       update(current);
       return current;
     });
