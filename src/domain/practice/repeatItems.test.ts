@@ -59,6 +59,13 @@ describe('addTaskToRepeatItems', () => {
     expect(applyTask([createRepeatItem({ number: 63 })], MISSED_TASK)).toHaveLength(1);
   });
 
+  it('drops the oldest item beyond 100', () => {
+    const items = Array.from({ length: 100 }, (_, number) =>
+      createRepeatItem({ number, direction: 'build_word', dueAfterTasks: null }),
+    );
+    expect(applyTask(items, MISSED_TASK).slice(0, -1)).toEqual(items.slice(1));
+  });
+
   it('lets an item wait after its second miss in the session', () => {
     expect(applyTask([], MISSED_TASK, { earlierTasks: [MISSED_TASK] })).toMatchObject([
       { dueAfterTasks: null },

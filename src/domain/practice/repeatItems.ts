@@ -25,6 +25,8 @@ type Exercise = Pick<RepeatItem, 'number' | 'direction'>;
 
 /** Without this limit, a child who always reverses would cycle through three numbers. */
 const MAX_MISSES_PER_SESSION = 2;
+/** Such a child adds items faster than they leave, and every save writes the whole list. */
+const MAX_ITEM_COUNT = 100;
 
 function isSameExercise(left: Exercise, right: Exercise): boolean {
   return left.number === right.number && left.direction === right.direction;
@@ -76,5 +78,5 @@ export function addTaskToRepeatItems(
   );
   const { profileId, number, direction } = task;
   const dueAfterTasks = isRepeatable(task, scope) ? drawElement(random, freePositions) : null;
-  return [...otherItems, { profileId, number, direction, dueAfterTasks }];
+  return [...otherItems, { profileId, number, direction, dueAfterTasks }].slice(-MAX_ITEM_COUNT);
 }

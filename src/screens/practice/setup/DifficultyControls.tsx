@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { HelpModeControl } from '../../../components/HelpModeControl';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Text } from '../../../components/ui/Text';
 import { RANGE_LABELS } from '../../../domain/numbers/numberRange';
 import { listSelectableRanges } from '../../../domain/practice/practiceOptions';
-import { HELP_MODES, type HelpMode } from '../../../domain/practice/task';
+import type { HelpMode } from '../../../domain/practice/task';
 import { useActiveProfile } from '../../../hooks/useActiveProfile';
 import { colours, spacing } from '../../../theme/theme';
 import type { PracticeSetup } from './usePracticeSetup';
@@ -16,11 +17,6 @@ const HELP_DESCRIPTIONS: Record<HelpMode, string> = {
   2: 'mit Kästchen',
   3: 'ganz allein',
 };
-
-const HELP_OPTIONS = HELP_MODES.map((value) => ({
-  value,
-  label: value === 'auto' ? 'Auto' : String(value),
-}));
 
 /** From four ranges on, "bis" in every segment would overflow a small phone. */
 const MAX_PREFIXED_RANGE_COUNT = 3;
@@ -49,10 +45,8 @@ export function DifficultyControls({ setup }: { setup: PracticeSetup }): ReactEl
             {HELP_DESCRIPTIONS[options.helpMode]}
           </Text>
         </View>
-        <SegmentedControl
-          label="Hilfe"
-          options={HELP_OPTIONS}
-          selectedValue={options.helpMode}
+        <HelpModeControl
+          helpMode={options.helpMode}
           onChange={(helpMode) => changeOptions({ helpMode })}
         />
       </View>
