@@ -41,7 +41,6 @@ export function createPlaylistPlayer(): ClipPlayer {
     },
     // After an error, Android's player stays idle for good.
     reset() {
-      playlist?.clear();
       playlist?.destroy();
       playlist?.release();
       playlist = null;
