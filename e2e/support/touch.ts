@@ -5,6 +5,9 @@ interface Point {
   y: number;
 }
 
+/** A finger that lifts while it moves starts a fling, and Chromium then swallows the next tap. */
+const FLING_TIMEOUT_MS = 100;
+
 /** One finger touches down on the first point, rests for `holdMs`, follows the path and lifts. */
 export async function touchPath(page: Page, points: readonly Point[], holdMs = 0) {
   const session = await page.context().newCDPSession(page);
@@ -13,6 +16,7 @@ export async function touchPath(page: Page, points: readonly Point[], holdMs = 0
     await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
     if (index === 0) await page.waitForTimeout(holdMs);
   }
+  await page.waitForTimeout(FLING_TIMEOUT_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

@@ -10,6 +10,8 @@ import { clusterStrokes, type StrokeCluster } from './strokeClusters';
 // are chosen on numbers composed from held-out training writers.
 const JOIN_WEIGHTS = { bias: 3.6, inkDistance: -18, centreDistance: -6, overlap: 4.5 };
 const MAX_GAP_IN_DIGIT = 0.4;
+/** Below this a cut is certain, which saves consulting the network. */
+const MIN_JOIN_LOG_ODDS = -4;
 const MAX_USUAL_WIDTH = 1.2;
 const EXCESS_WIDTH_WEIGHT = 5;
 const MIN_USUAL_HEIGHT = 0.7;
@@ -47,12 +49,12 @@ function computeJoinLogOdds(
   const leftBounds = getBounds([leftPoints]);
   const overlap = (leftBounds.x + leftBounds.width - getBounds([rightPoints]).x) / digitHeight;
   if (overlap < -MAX_GAP_IN_DIGIT) return -Infinity;
-  return (
+  const logOdds =
     JOIN_WEIGHTS.bias +
     (JOIN_WEIGHTS.inkDistance * getMinDistance(leftPoints, rightPoints)) / digitHeight +
     (JOIN_WEIGHTS.centreDistance * (current.centreX - previous.centreX)) / digitHeight +
-    JOIN_WEIGHTS.overlap * overlap
-  );
+    JOIN_WEIGHTS.overlap * overlap;
+  return logOdds < MIN_JOIN_LOG_ODDS ? -Infinity : logOdds;
 }
 
 function computeSizeCost(clusters: readonly StrokeCluster[], digitHeight: number): number {

@@ -30,14 +30,24 @@ function applyLayer({ weights, scales, biases }: Layer, inputs: ArrayLike<number
     activeInputs.push(input);
     rowOffsets.push(index * biases.length);
   }
+
+  // Four outputs a pass share the loop's own work, which dominates without a JIT. Sums past the
+  // last output are never read.
   const activeCount = activeInputs.length;
-  return biases.map((bias, outputIndex) => {
-    let sum = 0;
+  const sums: number[] = [];
+  for (let outputIndex = 0; outputIndex < biases.length; outputIndex += 4) {
+    let [sum0, sum1, sum2, sum3] = [0, 0, 0, 0];
     for (let index = 0; index < activeCount; index++) {
-      sum += (activeInputs[index] ?? 0) * (weights[(rowOffsets[index] ?? 0) + outputIndex] ?? 0);
+      const input = activeInputs[index] ?? 0;
+      const offset = (rowOffsets[index] ?? 0) + outputIndex;
+      sum0 += input * (weights[offset] ?? 0);
+      sum1 += input * (weights[offset + 1] ?? 0);
+      sum2 += input * (weights[offset + 2] ?? 0);
+      sum3 += input * (weights[offset + 3] ?? 0);
     }
-    return sum * (scales[outputIndex] ?? 0) + bias;
-  });
+    sums.push(sum0, sum1, sum2, sum3);
+  }
+  return biases.map((bias, index) => (sums[index] ?? 0) * (scales[index] ?? 0) + bias);
 }
 
 /** Runs a multilayer perceptron with ReLU activations on non-negative `features`. */

@@ -25,6 +25,8 @@ interface InkSurfaceProps {
 
 /** Sixteen digits of four strokes each. Beyond that the ink is play, and only costs time. */
 const MAX_STROKE_COUNT = 64;
+/** The ink on the free line is as thick as in this many boxes. */
+const DIGITS_PER_LINE = 3.5;
 /** A path without data keeps its previous shape on a phone, so an empty one still moves the pen. */
 const EMPTY_PATH = 'M0 0';
 
@@ -53,7 +55,11 @@ export function InkSurface({
   });
 
   const [firstFrame] = frames;
-  const inkWidth = getInkWidth(firstFrame ?? surface);
+  const { width, height } = firstFrame ?? surface;
+  const inkWidth = getInkWidth({
+    width: boxCount === null ? width / DIGITS_PER_LINE : width,
+    height,
+  });
   return (
     <GestureDetector gesture={gesture}>
       <View testID="writing-surface" collapsable={false} style={surface}>
