@@ -49,6 +49,7 @@ describe('parseTranscript', () => {
     ['zwo', 2],
     ['dreissig', 30],
     ['vierzich', 40],
+    ['zwölfe', 12],
     ['fuffzehn', 15],
     ['sechszehn', 16],
     ['achzig', 80],

@@ -11,7 +11,7 @@ const DISQUALIFYING_PATTERNS = [
 ];
 /** One to three digits followed by groups of exactly three are one number: "2 100", "1.000". */
 const TOKEN_PATTERN = /\d{1,3}(?:[.\s]\d{3})+(?![.,:/]?\d)|\d+(?:[.,:/]\d+)*|[a-z]+/g;
-const HESITATION_PATTERN = /^(?:[aeou]e?h+m*|ae+m*|h?m+h?m*)$/;
+const HESITATION_PATTERN = /^(?:[aeou]e?h+m*|a?e+m*|h?m+h?m*)$/;
 /** An unknown word with such a stem is a garbled number or a place value, so it is no filler. */
 const NUMBER_STEM_PATTERN = /hund[aer]|taus[ae]?n|mill?i[ao]|zig|zich|zehn|[dn]dreiss/;
 const ARTICLES = ['ein', 'eine'];

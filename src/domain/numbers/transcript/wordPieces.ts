@@ -28,6 +28,8 @@ const PIECE_PATTERNS = Object.entries(PIECE_SPELLINGS).map(([piece, spelling]) =
   pattern: new RegExp(`^(?:${spelling})`),
 }));
 
+/** Colloquial "fünfe", "zwölfe". */
+const COUNTING_SUFFIX_PATTERN = /(zwei|drei|vier|fuenf|sechs|acht|neun|zehn|elf|zwoelf)e$/;
 const TRANSLITERATIONS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 /** Shorter words lie one letter away from everyday ones: "lieben", "wundert". */
@@ -45,7 +47,7 @@ export function normaliseSpelling(text: string): string {
 /** Returns null unless the whole normalised `word` consists of pieces. */
 export function splitIntoPieces(word: string): WordPiece[] | null {
   const pieces: WordPiece[] = [];
-  let rest = word;
+  let rest = word.replace(COUNTING_SUFFIX_PATTERN, '$1');
   while (rest !== '') {
     const match = PIECE_PATTERNS.find(({ pattern }) => pattern.test(rest));
     if (!match) return null;
