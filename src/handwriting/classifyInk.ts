@@ -1,13 +1,14 @@
 import { extractFeatures } from './features';
 import type { Polyline } from './geometry';
-import { isMirroredClass } from './inkClasses';
+import { getMirroredClass } from './inkClasses';
 import { computeLogits, computeSoftmax, decodeLayer, type Layer } from './network';
 import encodedLayers from './weights.generated.json';
 
-// Both values are chosen on held-out training writers; see docs/handwriting.md.
+/** Chosen on held-out training writers. */
 const SOFTMAX_TEMPERATURE = 0.9;
-/** An S-shaped 5 resembles a mirrored 2. In doubt the upright digit wins. */
-const MIRRORED_LOGIT_PENALTY = 0.5;
+/** An S-shaped 5 resembles a mirrored 2, and a 2 a mirrored 5. In doubt the upright digit wins. */
+const PENALISED_CLASSES = [getMirroredClass(2), getMirroredClass(5)];
+const MIRRORED_LOGIT_PENALTY = 2;
 
 /** Decoded on first use, so that the app's start does not pay for it. */
 let layers: Layer[] | undefined;
@@ -18,7 +19,7 @@ export function classifyInk(polylines: readonly Polyline[]): number[] | null {
   if (features === null) return null;
   layers ??= encodedLayers.map(decodeLayer);
   const logits = computeLogits(layers, features).map((logit, classIndex) =>
-    isMirroredClass(classIndex) ? logit - MIRRORED_LOGIT_PENALTY : logit,
+    PENALISED_CLASSES.includes(classIndex) ? logit - MIRRORED_LOGIT_PENALTY : logit,
   );
   return computeSoftmax(logits, SOFTMAX_TEMPERATURE);
 }

@@ -12,7 +12,3 @@ export function getMirroredClass(digit: number): number {
   const index = MIRRORABLE_DIGITS.indexOf(digit);
   return index < 0 ? digit : DIGITS.length + index;
 }
-
-export function isMirroredClass(classIndex: number): boolean {
-  return classIndex >= DIGITS.length && classIndex < NON_DIGIT_CLASS;
-}
