@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from './renderApp';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../src/components/ui/DoubleTapGuard';
+import { advanceTime, pressControl } from './renderApp';
 
 /** The answer to the question on the gate. */
 export function getGateProduct(): number {
@@ -10,6 +11,7 @@ export function getGateProduct(): number {
 
 /** Call with the gate on screen. */
 export async function passAdultGate(): Promise<void> {
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
   await pressControl(String(getGateProduct()));
 }
 

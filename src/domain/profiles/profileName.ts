@@ -20,15 +20,16 @@ export function cleanName(text: string): string {
 }
 
 /** Equal for names that differ only in case, spacing or Unicode encoding. */
-function getComparisonKey(name: string): string {
+export function getNameKey(name: string): string {
   return cleanName(name.replace(JOINERS_AND_SELECTORS, '')).normalize('NFKC').toLowerCase();
 }
 
-export function findNameProblem(name: string, takenNames: readonly string[]): NameProblem | null {
-  const key = getComparisonKey(name);
+/** `takenKeys` holds `getNameKey` of every other name. */
+export function findNameProblem(name: string, takenKeys: readonly string[]): NameProblem | null {
+  const key = getNameKey(name);
   if (key === '') return 'empty';
   if (countGraphemes(cleanName(name)) > MAX_NAME_LENGTH) return 'too_long';
-  return takenNames.some((takenName) => getComparisonKey(takenName) === key) ? 'duplicate' : null;
+  return takenKeys.includes(key) ? 'duplicate' : null;
 }
 
 /** The first user-perceived character, in upper case. */

@@ -1,5 +1,5 @@
 import { MAX_PROFILE_COUNT } from './profile';
-import { cleanName, findNameProblem, type NameProblem } from './profileName';
+import { cleanName, findNameProblem, getNameKey, type NameProblem } from './profileName';
 
 export type RefusalReason = NameProblem | 'profile_limit';
 
@@ -29,7 +29,7 @@ function splitLine(line: string, isOneOfSeveral: boolean): string[] {
 }
 
 /** Splits at line breaks, commas and semicolons, and drops blank entries and list markers. */
-export function splitNameList(text: string): string[] {
+function splitNameList(text: string): string[] {
   const lines = text.split(LINE_BREAKS).filter((line) => cleanName(line) !== '');
   return lines
     .flatMap((line) => splitLine(line.replace(ROW_NUMBER_CELL, ''), lines.length > 1))
@@ -41,12 +41,16 @@ export function splitNameList(text: string): string[] {
 export function checkNameList(text: string, existingNames: readonly string[]): CheckedNameList {
   const acceptedNames: string[] = [];
   const refusedNames: RefusedName[] = [];
+  const takenKeys = existingNames.map(getNameKey);
   for (const name of splitNameList(text)) {
-    const takenNames = [...existingNames, ...acceptedNames];
-    const isFull = takenNames.length >= MAX_PROFILE_COUNT;
-    const reason = isFull ? 'profile_limit' : findNameProblem(name, takenNames);
-    if (reason) refusedNames.push({ name, reason });
-    else acceptedNames.push(name);
+    const isFull = takenKeys.length >= MAX_PROFILE_COUNT;
+    const reason = isFull ? 'profile_limit' : findNameProblem(name, takenKeys);
+    if (reason) {
+      refusedNames.push({ name, reason });
+    } else {
+      acceptedNames.push(name);
+      takenKeys.push(getNameKey(name));
+    }
   }
   return { acceptedNames, refusedNames };
 }

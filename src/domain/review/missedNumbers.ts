@@ -39,10 +39,11 @@ export function countNumber(tally: NumberTally, { number, correct, answer }: Pra
   else tally.wrongAnswers.set(number, [answer]);
 }
 
+/** Sorts first, so that a tie does not depend on the order of the pages. */
 function findCommonestAnswer(answers: readonly string[]): { answer: string; answerCount: number } {
   const counts = new Map<string, number>();
   let commonest = { answer: '', answerCount: 0 };
-  for (const answer of answers) {
+  for (const answer of [...answers].sort()) {
     const answerCount = (counts.get(answer) ?? 0) + 1;
     counts.set(answer, answerCount);
     if (answerCount > commonest.answerCount) commonest = { answer, answerCount };

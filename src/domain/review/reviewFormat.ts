@@ -2,7 +2,6 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 
 import { formatDigits, isDigitString } from '../numbers/digitString';
-import type { MissedNumber } from './missedNumbers';
 import { getShare, type Ratio } from './ratio';
 
 export const NO_VALUE = '–';
@@ -22,16 +21,16 @@ export function formatRatio({ count, base }: Ratio): string {
 }
 
 export function formatPossibleRatio(ratio: Ratio): string {
-  return ratio.base === 0 ? 'nicht möglich' : `${formatRatio(ratio)} möglichen`;
+  return ratio.base === 0 ? 'keine passende Aufgabe' : `${formatRatio(ratio)} möglichen`;
 }
 
 export function formatTaskRatio(ratio: Ratio): string {
   return `${formatRatio(ratio)} ${ratio.base === 1 ? 'Aufgabe' : 'Aufgaben'}`;
 }
 
-/** "4× als 74". Word pieces that form no number have no digits to show. */
-export function formatWrongAnswer({ answer, answerCount }: MissedNumber): string {
-  return `${answerCount}× als ${isDigitString(answer) ? formatDigits(answer) : `„${answer}“`}`;
+/** Digits with their thousands gap or, in quotes, word pieces that form no number. */
+export function formatAnswer(answer: string): string {
+  return isDigitString(answer) ? formatDigits(answer) : `„${answer}“`;
 }
 
 export function formatDate(date: Date): string {

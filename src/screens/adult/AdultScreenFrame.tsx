@@ -54,6 +54,7 @@ export function AdultScreenFrame({
         </View>
         <ScrollView
           testID="adult-content"
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.scrollView}
           contentContainerStyle={[

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
+import { DoubleTapGuard } from '../../components/ui/DoubleTapGuard';
 import type { IconName } from '../../components/ui/Icon';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
@@ -37,7 +38,9 @@ export function ConfirmSheet({
           {title}
         </Text>
         <Text colour={colours.textSecondary}>{message}</Text>
-        <Button label={confirmLabel} icon={confirmIcon} variant="secondary" onPress={onConfirm} />
+        <DoubleTapGuard>
+          <Button label={confirmLabel} icon={confirmIcon} variant="secondary" onPress={onConfirm} />
+        </DoubleTapGuard>
         <Button label={cancelLabel} onPress={onCancel} />
       </ScrollView>
     </Sheet>

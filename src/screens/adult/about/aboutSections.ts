@@ -30,7 +30,7 @@ export const EXERCISES_SECTION: AboutSection = {
     },
     {
       heading: 'Detektiv',
-      text: 'Passen Zahl und Wort? Die Fallen sind typische Fehler: Zahlendreher, -zehn statt -zig und eine verrutschte Null.',
+      text: 'Passen Zahl und Wort? Die Fallen sind typische Fehler: Zahlendreher, „vierzehn“ statt „vierzig“ und eine verrutschte Null.',
     },
   ],
 };

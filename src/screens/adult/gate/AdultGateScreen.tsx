@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
+import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { createGateQuestion } from '../../../domain/profiles/adultGate';
@@ -61,7 +62,7 @@ export function AdultGateScreen(): ReactElement {
             >
               {question.factors.join(' × ')}
             </Text>
-            <View style={styles.choices}>
+            <DoubleTapGuard style={styles.choices}>
               {question.choices.map((choice) => (
                 <Button
                   key={choice}
@@ -71,7 +72,7 @@ export function AdultGateScreen(): ReactElement {
                   onPress={() => checkChoice(choice)}
                 />
               ))}
-            </View>
+            </DoubleTapGuard>
           </>
         )}
       </Card>

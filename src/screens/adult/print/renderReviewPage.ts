@@ -30,6 +30,7 @@ type PrintedProfile = Pick<Profile, 'name' | 'range'>;
 
 /** More hints would not fit on one page; further patterns are only named. */
 const MAX_HINT_COUNT = 3;
+const NOTE_LINE_COUNT = 4;
 
 function formatPeriod({ period, now }: Review): string {
   const start = getPeriodStart(period, now);
@@ -68,6 +69,19 @@ function renderFindings({ assessment, totals }: Review): Html {
   </section>`;
 }
 
+/** Lines for the parent meeting, in the space that further hints would take. */
+function renderNotes({ assessment, totals }: Review): Html | false {
+  const lines = Array.from({ length: NOTE_LINE_COUNT }, () => html`<div class="note-line"></div>`);
+  const hasSpace = listFindings(assessment, totals).length === 1;
+  return (
+    hasSpace &&
+    html`<section>
+      <h2>Notizen</h2>
+      ${lines}
+    </section>`
+  );
+}
+
 /** The Review of one child as a self-contained HTML document that fills one A4 page at most. */
 export function renderReviewPage(profile: PrintedProfile, review: Review): string {
   const leftColumn = [
@@ -96,6 +110,7 @@ export function renderReviewPage(profile: PrintedProfile, review: Review): strin
           <div>${leftColumn}</div>
           <div>${rightColumn}</div>
         </div>
+        ${renderNotes(review)}
         ${hasErrorPattern(review.assessment) && html`<footer><small>${PERSISTENT_ERRORS_HINT}</small></footer>`}
       </body>
     </html>`.markup;

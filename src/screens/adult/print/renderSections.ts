@@ -8,10 +8,10 @@ import type { RatioRow, RatioSection } from '../../../domain/review/ratioSection
 import { getTrendMaximum } from '../../../domain/review/reversalTrend';
 import type { Review } from '../../../domain/review/review';
 import {
+  formatAnswer,
   formatPercent,
   formatRatio,
   formatWeekStart,
-  formatWrongAnswer,
   NO_VALUE,
 } from '../../../domain/review/reviewFormat';
 import {
@@ -21,7 +21,7 @@ import {
 } from '../../../domain/review/reviewTexts';
 import { html, type Html } from './html';
 
-const MAX_TREND_BAR_HEIGHT = 56;
+const MAX_TREND_BAR_HEIGHT = 64;
 
 function renderSection(title: string, content: Html, note?: string): Html {
   return html`<section>
@@ -89,7 +89,7 @@ export function renderTrend({ trend }: Review): Html {
         <b>${formatPercent(reversals)}</b>
         <div class="bar" style="height: ${getShare(reversals) * barHeightPerShare}px"></div>
         <div class="axis">${formatWeekStart(startMs)}</div>
-        <small>${reversals.count}/${reversals.base}</small>
+        <small>${reversals.count}/<wbr />${reversals.base}</small>
       </div>`,
   );
   return renderSection(
@@ -104,7 +104,7 @@ export function renderMissedNumbers({ missedNumbers }: Review): Html {
     (missed) =>
       html`<tr>
         <th>${formatDigits(missed.number)}</th>
-        <td class="truncated">${formatWrongAnswer(missed)}</td>
+        <td class="truncated">${missed.answerCount}× als ${formatAnswer(missed.answer)}</td>
         <td>${formatRatio(missed.misses)} falsch</td>
       </tr>`,
   );

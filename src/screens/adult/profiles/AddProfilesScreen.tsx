@@ -3,7 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/ui/Button';
 import { Chip } from '../../../components/ui/Chip';
-import { AVATAR_COLOURS, DEFAULT_SETTINGS } from '../../../domain/profiles/profile';
+import {
+  AVATAR_COLOURS,
+  DEFAULT_SETTINGS,
+  MAX_PROFILE_COUNT,
+} from '../../../domain/profiles/profile';
 import { checkNameList } from '../../../domain/profiles/profileNameList';
 import { describeRefusal } from '../../../domain/profiles/profileNameMessages';
 import { useProfileStore } from '../../../hooks/useStores';
@@ -74,7 +78,8 @@ export function AddProfilesScreen({ navigation }: AdultScreenProps<'AddProfiles'
             message={`${formatChildCount(addedCount)} angelegt.`}
           />
         )}
-        {refusedNames.map((refusedName, index) => (
+        {/* The limit keeps a pasted document from freezing the screen. */}
+        {refusedNames.slice(0, MAX_PROFILE_COUNT).map((refusedName, index) => (
           <Notice key={index} icon="alert-circle-outline" message={describeRefusal(refusedName)} />
         ))}
         {isList ? (

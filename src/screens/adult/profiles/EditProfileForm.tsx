@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { Button } from '../../../components/ui/Button';
 import type { Profile } from '../../../domain/profiles/profile';
-import { cleanName, findNameProblem } from '../../../domain/profiles/profileName';
+import { cleanName, findNameProblem, getNameKey } from '../../../domain/profiles/profileName';
 import { describeRefusal } from '../../../domain/profiles/profileNameMessages';
 import { useProfileStore, useStores } from '../../../hooks/useStores';
 import { AdultScreenFrame } from '../AdultScreenFrame';
@@ -25,7 +25,7 @@ export function EditProfileForm({ profile }: { profile: Profile }): ReactElement
 
   const name = cleanName(text);
   const otherNames = profiles.filter(({ id }) => id !== profile.id).map((other) => other.name);
-  const problem = findNameProblem(name, otherNames);
+  const problem = findNameProblem(name, otherNames.map(getNameKey));
   const { discardSheet, allowLeaving } = useDiscardQuestion(
     name !== profile.name || colour !== profile.colour,
   );

@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
     fontSize: 17,
   },
   // A long list scrolls inside the field, so that its last line stays above the keyboard.
-  multiline: { minHeight: 72, maxHeight: 112, textAlignVertical: 'top' },
+  multiline: { minHeight: 92, maxHeight: 112, textAlignVertical: 'top' },
 });

@@ -8,7 +8,7 @@ import { isFrequent } from '../../../domain/review/pattern';
 import type { Ratio } from '../../../domain/review/ratio';
 import { formatPossibleRatio, NO_VALUE } from '../../../domain/review/reviewFormat';
 import { ERROR_COLUMN_LABELS, ERROR_TYPE_LABELS } from '../../../domain/review/reviewTexts';
-import { colours, radii } from '../../../theme/theme';
+import { colours, fonts, radii } from '../../../theme/theme';
 import { Caption } from '../Caption';
 import { useAdultLayout } from '../useAdultLayout';
 
@@ -28,7 +28,7 @@ export function ErrorCountTile({ errorType, ratio }: ErrorCountTileProps): React
       style={[styles.tile, isTextLarge && styles.halfTile, isFrequent(ratio) && styles.frequent]}
     >
       <Caption style={styles.smallText}>{ERROR_COLUMN_LABELS[errorType]}</Caption>
-      <Text variant="heading" colour={ratio.count > 0 ? colours.text : colours.textSecondary}>
+      <Text variant="heading" style={ratio.count === 0 && styles.zero}>
         {isPossible ? formatDigits(ratio.count) : NO_VALUE}
       </Text>
       {isPossible && <Caption style={styles.smallText}>von {formatDigits(ratio.base)}</Caption>}
@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
   },
   halfTile: { flexBasis: '40%' },
   frequent: { borderColor: colours.reward, backgroundColor: colours.rewardTint },
+  zero: { fontFamily: fonts.regular, color: colours.textSecondary },
   smallText: { fontSize: 11, lineHeight: 14 },
 });

@@ -18,7 +18,12 @@ import { useAdultLayout } from '../useAdultLayout';
 
 const MAX_BAR_HEIGHT = 96;
 /** Eight labels fill the card's width; a large font gets horizontal bars instead. */
-const CHART_TEXT_PROPS = { allowFontScaling: false, isCentred: true, numberOfLines: 1 };
+const CHART_TEXT_PROPS = {
+  allowFontScaling: false,
+  isCentred: true,
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+};
 
 function formatWeekLabel(week: TrendWeek): string {
   return `Woche ab ${formatWeekStart(week.startMs)}`;

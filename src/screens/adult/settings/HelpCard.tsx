@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { HelpModeControl } from '../../../components/HelpModeControl';
 import { Chip } from '../../../components/ui/Chip';
-import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Text } from '../../../components/ui/Text';
 import { DIRECTION_LABELS, DIRECTIONS } from '../../../domain/practice/direction';
-import { HELP_LEVELS, HELP_MODES } from '../../../domain/practice/task';
+import { HELP_LEVELS } from '../../../domain/practice/task';
 import { useProfileStore } from '../../../hooks/useStores';
 import { spacing } from '../../../theme/theme';
 import { Caption } from '../Caption';
@@ -14,19 +14,12 @@ import { Notice } from '../Notice';
 import { SectionCard } from '../SectionCard';
 import type { SettingProps } from './settingProps';
 
-const HELP_OPTIONS = HELP_MODES.map((value) => ({
-  value,
-  label: value === 'auto' ? 'Auto' : String(value),
-}));
-
 export function HelpCard({ profile, onChange }: SettingProps): ReactElement {
   const helpStates = useProfileStore((state) => state.statsByProfileId[profile.id]?.helpStates);
   return (
     <SectionCard title="Hilfe">
-      <SegmentedControl
-        label="Hilfe"
-        options={HELP_OPTIONS}
-        selectedValue={profile.helpMode}
+      <HelpModeControl
+        helpMode={profile.helpMode}
         onChange={(helpMode) => onChange({ helpMode })}
       />
       <Caption>{HELP_MODE_DESCRIPTIONS[profile.helpMode]}</Caption>

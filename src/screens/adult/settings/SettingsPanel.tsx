@@ -29,11 +29,11 @@ export function SettingsPanel({ profile }: { profile: Profile }): ReactElement {
         }
         right={
           <>
-            <DirectionsCard {...settingProps} />
             <SectionCard title="Sprache">
               <SpeechRateSetting {...settingProps} />
               <MicrophoneSetting {...settingProps} />
             </SectionCard>
+            <DirectionsCard {...settingProps} />
           </>
         }
       />
