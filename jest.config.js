@@ -1,16 +1,20 @@
-// These directories import no React Native module, so their tests run once, in plain Node.
-const PURE_DIRECTORIES = ['src/domain', 'src/handwriting', 'src/storage', 'src/stores', 'scripts'];
-const NODE_TEST_PATTERNS = [
-  ...PURE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
-  '<rootDir>/test/**/*.test.ts',
+// The .test.ts files of these directories import no React Native module, so they run once, in Node.
+const NODE_DIRECTORIES = [
+  'src/domain',
+  'src/handwriting',
+  'src/storage',
+  'src/stores',
+  'scripts',
+  'test',
 ];
 
 function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/{src,dev,test}/**/*.test.{ts,tsx}'].concat(
-      NODE_TEST_PATTERNS.map((pattern) => `!${pattern}`),
+    testMatch: ['<rootDir>/{src,dev,test}/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: NODE_DIRECTORIES.map(
+      (directory) => `<rootDir>/${directory}/.*[.]test[.]ts$`,
     ),
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setUpNativeMocks.ts'],
     transform: {
@@ -26,7 +30,11 @@ function createPlatformProject(platform) {
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    { displayName: 'node', testEnvironment: 'node', testMatch: NODE_TEST_PATTERNS },
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: NODE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
+    },
     createPlatformProject('ios'),
     createPlatformProject('android'),
   ],

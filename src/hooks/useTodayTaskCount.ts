@@ -1,24 +1,30 @@
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { countTodayTasks } from '../domain/profiles/profileStats';
 import { useProfileStore } from './useStores';
 
-/** Starts again at 0 at midnight, also on a tablet that stayed on Home or slept overnight. */
+/** A tablet may stay on Home past midnight, or sleep through it. */
+function subscribeToDateChange(onChange: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  function waitForMidnight(): void {
+    timer = setTimeout(() => {
+      onChange();
+      waitForMidnight();
+    }, startOfTomorrow().getTime() - Date.now());
+  }
+  waitForMidnight();
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}
+
 export function useTodayTaskCount(profileId: string): number {
   const stats = useProfileStore((state) => state.statsByProfileId[profileId]);
-  const [now, setNow] = useState(() => new Date());
-
-  useEffect(() => {
-    const refreshDate = (): void => setNow(new Date());
-    const timer = setTimeout(refreshDate, startOfTomorrow().getTime() - Date.now());
-    const subscription = AppState.addEventListener('change', refreshDate);
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
-  }, [now]);
-
-  return stats ? countTodayTasks(stats, now) : 0;
+  return useSyncExternalStore(subscribeToDateChange, () =>
+    stats ? countTodayTasks(stats, new Date()) : 0,
+  );
 }

@@ -47,7 +47,7 @@ export function SwapDiagram({
   const regularBoxWidth = isTablet ? 150 : 112;
   const row = layOutBoxRow(answer.length, width, isShort ? 74 : regularBoxWidth);
   const boxSize = { width: row.boxWidth, height: row.boxWidth / BOX_ASPECT_RATIO };
-  const curveHeight = isShort ? 26 : 52;
+  const curveHeight = isShort ? 34 : 56;
   const getBoxCentre = (placeValue: PlaceValue): number =>
     row.getBoxLeft(placeValue) + row.boxWidth / 2;
   const placeValues = listPlaceValues(answer.length);

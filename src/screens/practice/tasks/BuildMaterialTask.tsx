@@ -38,7 +38,7 @@ export function BuildMaterialTask({
       }
       feedback={feedback}
     >
-      <NumberPrompt value={target} aids={aids} maxFontSize={isShort ? 36 : 64} />
+      <NumberPrompt value={target} aids={aids} style={{ height: isShort ? '17%' : '20%' }} />
       <Card style={[styles.boardCard, { padding: gap }]}>
         <MaterialBoard
           {...getBoardLimits(target, range)}

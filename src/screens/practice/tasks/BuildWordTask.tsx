@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SpeechButtons } from '../../../components/numbers/SpeechButtons';
 import { isWordPromptSpoken } from '../../../domain/practice/promptVariants';
 import { createWordTray, readBuiltWord } from '../../../domain/practice/wordTray';
 import { createSeededRandom } from '../../../domain/random';
@@ -9,10 +8,10 @@ import { INPUT_SENTENCES } from '../../../domain/speech/sentences/inputSentences
 import { PRACTICE_SENTENCES } from '../../../domain/speech/sentences/practiceSentences';
 import { createNumberSpeech, createSentenceSpeech } from '../../../domain/speech/speechSegment';
 import { useAudibility } from '../../../hooks/useAudibility';
-import { useLayoutClass } from '../../../hooks/useLayoutClass';
 import { useSpeech } from '../../../hooks/useSpeech';
 import { CheckButton } from './CheckButton';
 import { NumberPrompt } from './NumberPrompt';
+import { SpokenPrompt } from './SpokenPrompt';
 import { TaskLayout } from './TaskLayout';
 import type { TaskProps } from './taskProps';
 import { useTaskPrompt } from './useTaskPrompt';
@@ -20,7 +19,6 @@ import { WordBuilder } from './WordBuilder';
 
 export function BuildWordTask({ prompt, aids, feedback, onAnswer }: TaskProps): ReactElement {
   const target = prompt.number;
-  const { isShort } = useLayoutClass();
   const { speak } = useSpeech();
   // A caption would show the answer, so a prompt that cannot be heard shows digits.
   const isSpoken = useAudibility() === 'audible' && isWordPromptSpoken(prompt);
@@ -56,14 +54,9 @@ export function BuildWordTask({ prompt, aids, feedback, onAnswer }: TaskProps): 
       feedback={feedback}
     >
       {isSpoken && !feedback ? (
-        <SpeechButtons value={target} hasSplitSpeech={aids.hasSplitSpeech} />
+        <SpokenPrompt value={target} aids={aids} />
       ) : (
-        <NumberPrompt
-          value={target}
-          aids={aids}
-          maxFontSize={isShort ? 36 : 84}
-          style={!isShort && styles.prompt}
-        />
+        <NumberPrompt value={target} aids={aids} style={styles.prompt} />
       )}
       <WordBuilder
         tray={tray}
@@ -79,5 +72,5 @@ export function BuildWordTask({ prompt, aids, feedback, onAnswer }: TaskProps): 
 }
 
 const styles = StyleSheet.create({
-  prompt: { flexBasis: 150 },
+  prompt: { flex: 1 },
 });

@@ -4,22 +4,27 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { NumberDigits } from '../../../components/numbers/NumberDigits';
 import { Card } from '../../../components/ui/Card';
 import type { Aids } from '../../../domain/practice/aids';
-import { spacing } from '../../../theme/theme';
+import { useElementSize } from '../../../hooks/useElementSize';
 
 interface NumberPromptProps {
   value: number;
   aids: Aids;
-  maxFontSize: number;
-  style?: StyleProp<ViewStyle>;
+  /** Sets the card's height, which the digits follow. */
+  style: StyleProp<ViewStyle>;
 }
 
+const MIN_FONT_SIZE = 32;
+const MAX_FONT_SIZE = 168;
+
 /** A target in digits. The place-value letters are its form of the box aid. */
-export function NumberPrompt({ value, aids, maxFontSize, style }: NumberPromptProps): ReactElement {
+export function NumberPrompt({ value, aids, style }: NumberPromptProps): ReactElement {
+  const { height, onLayout } = useElementSize();
+  const fontSize = Math.min(MAX_FONT_SIZE, Math.max(MIN_FONT_SIZE, Math.floor(height * 0.56)));
   return (
-    <Card testID="number-prompt" style={[styles.card, style]}>
+    <Card testID="number-prompt" style={[styles.card, style]} onLayout={onLayout}>
       <NumberDigits
         value={value}
-        maxFontSize={maxFontSize}
+        maxFontSize={fontSize}
         isColoured={aids.hasColours}
         hasLabels={aids.hasBoxes}
         isSpelledOut
@@ -29,5 +34,5 @@ export function NumberPrompt({ value, aids, maxFontSize, style }: NumberPromptPr
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'center', paddingVertical: spacing.xs },
+  card: { minHeight: 60, justifyContent: 'center', paddingVertical: 0 },
 });

@@ -81,14 +81,9 @@ export function ReadAloudTask({ prompt, aids, feedback, onAnswer }: TaskProps): 
       actions={actions}
       feedback={feedback}
     >
-      <NumberPrompt
-        value={target}
-        aids={aids}
-        maxFontSize={isShort ? 80 : 144}
-        style={styles.fill}
-      />
+      <NumberPrompt value={target} aids={aids} style={styles.fill} />
       {!feedback && (
-        <View style={[styles.listening, { minHeight: isShort ? 200 : 300 }]}>
+        <View style={[styles.listening, { minHeight: isShort ? 190 : 290 }]}>
           <MicrophoneButton
             size={isShort ? 76 : 120}
             isListening={isListening}

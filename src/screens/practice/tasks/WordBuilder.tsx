@@ -24,11 +24,13 @@ export function WordBuilder({
   isSolved,
   onPlace,
   onTakeBack,
-}: WordBuilderProps): ReactElement {
+}: WordBuilderProps): ReactElement | null {
   const { isShort, isTablet, gap } = useLayoutClass();
   const isCrowded = !isTablet && tray.join('').length > MAX_SPACIOUS_LETTER_COUNT;
   const phoneFontSize = (isShort ? 20 : 24) - (isCrowded ? 5 : 0);
   const fontSize = isTablet ? 30 : phoneFontSize;
+  // The feedback shows the word too, and a long one fits only once.
+  if (isSolved && isCrowded) return null;
 
   return (
     <ScrollView
@@ -57,7 +59,11 @@ export function WordBuilder({
         <View
           role="group"
           aria-label="Wortteile"
-          style={[styles.pieces, styles.tray, { gap: isCrowded ? 6 : gap }]}
+          style={[
+            styles.pieces,
+            styles.tray,
+            isCrowded ? styles.crowdedTray : { gap, paddingVertical: gap * 2 },
+          ]}
         >
           {tray.map((text, trayIndex) => {
             const isTaken = placedIndexes.includes(trayIndex);
@@ -80,8 +86,8 @@ export function WordBuilder({
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 2, flexShrink: 1 },
-  content: { flexGrow: 1, paddingBottom: spacing.xs },
+  scrollView: { flexGrow: 0, flexShrink: 1 },
+  content: { paddingBottom: spacing.xs },
   pieces: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center' },
   line: {
     columnGap: 3,
@@ -93,5 +99,6 @@ const styles = StyleSheet.create({
     borderColor: colours.outline,
   },
   caret: { width: 3, marginLeft: 2, borderRadius: radii.pill, backgroundColor: colours.reward },
-  tray: { flexGrow: 1, justifyContent: 'center' },
+  crowdedTray: { columnGap: 4, rowGap: 6 },
+  tray: { justifyContent: 'center' },
 });

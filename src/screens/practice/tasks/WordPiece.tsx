@@ -27,7 +27,7 @@ export function WordPiece({
       aria-hidden={isTaken}
       disabled={isTaken}
       style={[
-        { paddingHorizontal: fontSize * 0.5, paddingVertical: fontSize * 0.4 },
+        { paddingHorizontal: fontSize * 0.45, paddingVertical: fontSize * 0.4 },
         isTaken && styles.slot,
       ]}
       onPress={onPress}
