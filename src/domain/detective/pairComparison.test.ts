@@ -1,5 +1,9 @@
 import { splitNumberWord } from '../numbers/numberWord';
-import { listTeenTyNumbers, listTellingSegmentIndexes } from './pairComparison';
+import {
+  listTeenTyNumbers,
+  listTellingPlaceValues,
+  listTellingSegmentIndexes,
+} from './pairComparison';
 
 describe('listTellingSegmentIndexes', () => {
   it.each([
@@ -15,6 +19,16 @@ describe('listTellingSegmentIndexes', () => {
       (index) => segments[index]?.text,
     );
     expect(texts).toEqual(expectedTexts);
+  });
+});
+
+describe('listTellingPlaceValues', () => {
+  it.each([
+    [47_023, 74_023, [4, 3]],
+    [2894, 20_894, [3]],
+    [60_168, 16_168, [4]],
+  ])('tells %i from %i by the cards of %j', (value, otherValue, expectedPlaceValues) => {
+    expect(listTellingPlaceValues(value, otherValue)).toEqual(expectedPlaceValues);
   });
 });
 

@@ -1,5 +1,5 @@
 import { splitNumberWord, type WordSegment } from '../numbers/numberWord';
-import { getDigit } from '../numbers/placeValue';
+import { getDigit, listNonzeroPlaceValues, type PlaceValue } from '../numbers/placeValue';
 import { DIGIT_PAIRS } from '../numbers/reversal';
 import { findTrapType, type NumberPair } from './trap';
 
@@ -18,6 +18,13 @@ export function listTellingSegmentIndexes(value: number, otherValue: number): nu
     const isShared = segment.text === 'und' || otherSegments.includes(describeSegment(segment));
     return isShared || isSharedStem ? [] : [index];
   });
+}
+
+/** The place values of the cards that `value` has and `otherValue` lacks, in written order. */
+export function listTellingPlaceValues(value: number, otherValue: number): PlaceValue[] {
+  return listNonzeroPlaceValues(value).filter(
+    (placeValue) => getDigit(value, placeValue) !== getDigit(otherValue, placeValue),
+  );
 }
 
 /** The two-digit numbers that a teen/ty trap exchanges, the teen first: [14, 40] for 314 and 340. */

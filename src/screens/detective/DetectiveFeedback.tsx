@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { NumberPortrait } from '../../components/material/NumberPortrait';
-import { Text } from '../../components/ui/Text';
+import { OwlPrompt } from '../../components/ui/OwlPrompt';
 import { createFeedbackSpeech, getFeedbackTitle } from '../../domain/detective/detectiveSpeech';
-import { listTellingSegmentIndexes } from '../../domain/detective/pairComparison';
 import type { DetectiveTask } from '../../domain/practice/task';
+import { DETECTIVE_SENTENCES } from '../../domain/speech/sentences/detectiveSentences';
 import { useLayoutClass } from '../../hooks/useLayoutClass';
-import { spacing } from '../../theme/theme';
+import { useSpeech } from '../../hooks/useSpeech';
 import { FeedbackSheet } from '../session/FeedbackSheet';
+import { PairComparison } from './PairComparison';
 import { TrapExplanation } from './TrapExplanation';
 
 interface DetectiveFeedbackProps {
@@ -16,38 +15,26 @@ interface DetectiveFeedbackProps {
   onContinue: () => void;
 }
 
-/** Shows both numbers of a trap, or the one number of a match, after right and wrong answers. */
+/** Explains the pair after right and wrong judgements alike. */
 export function DetectiveFeedback({ task, onContinue }: DetectiveFeedbackProps): ReactElement {
-  const { gap } = useLayoutClass();
-  const { number, wordNumber } = task;
-  const portraits =
-    number === wordNumber
-      ? [{ caption: 'Zahl und Wort', value: number, otherValue: number }]
-      : [
-          { caption: 'Die Zahl', value: number, otherValue: wordNumber },
-          { caption: 'Das Wort', value: wordNumber, otherValue: number },
-        ];
+  const { isShort } = useLayoutClass();
+  const { speak } = useSpeech();
+  const speech = createFeedbackSpeech(task);
   return (
     <>
-      <View style={[styles.portraits, { gap }]}>
-        {portraits.map(({ caption, value, otherValue }) => (
-          <View key={caption} style={styles.portrait}>
-            <Text variant="eyebrow" isCentred>
-              {caption}
-            </Text>
-            <NumberPortrait
-              value={value}
-              comparedValue={otherValue}
-              markedSegmentIndexes={listTellingSegmentIndexes(value, otherValue)}
-              hasLabels
-            />
-          </View>
-        ))}
-      </View>
+      {!isShort && (
+        <OwlPrompt
+          eyebrow="Detektiv"
+          title={DETECTIVE_SENTENCES.question}
+          pose="detective"
+          onRepeat={() => void speak(speech)}
+        />
+      )}
+      <PairComparison pair={task} />
       <FeedbackSheet
         isCorrect={task.correct}
         title={getFeedbackTitle(task)}
-        speech={createFeedbackSpeech(task)}
+        speech={speech}
         onContinue={onContinue}
       >
         <TrapExplanation pair={task} />
@@ -55,8 +42,3 @@ export function DetectiveFeedback({ task, onContinue }: DetectiveFeedbackProps):
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  portraits: { flex: 1, flexDirection: 'row' },
-  portrait: { flex: 1, gap: spacing.xs },
-});

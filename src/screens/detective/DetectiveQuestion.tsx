@@ -27,7 +27,8 @@ interface DetectiveQuestionProps {
 const SIZES = {
   short: { digits: 104, maxWord: 34, minWord: 21, speaker: 52 },
   regular: { digits: 150, maxWord: 42, minWord: 26, speaker: 64 },
-  tablet: { digits: 180, maxWord: 60, minWord: 34, speaker: 72 },
+  tabletLandscape: { digits: 160, maxWord: 56, minWord: 32, speaker: 64 },
+  tabletPortrait: { digits: 260, maxWord: 72, minWord: 40, speaker: 80 },
 };
 
 export function DetectiveQuestion({
@@ -36,8 +37,9 @@ export function DetectiveQuestion({
   onJudge,
 }: DetectiveQuestionProps): ReactElement {
   const { speak } = useSpeech();
-  const { isShort, isTablet } = useLayoutClass();
-  const regularSizes = isTablet ? SIZES.tablet : SIZES.regular;
+  const { isShort, isTablet, isLandscape } = useLayoutClass();
+  const tabletSizes = isLandscape ? SIZES.tabletLandscape : SIZES.tabletPortrait;
+  const regularSizes = isTablet ? tabletSizes : SIZES.regular;
   const sizes = isShort ? SIZES.short : regularSizes;
   const { question, howToAnswer } = DETECTIVE_SENTENCES;
   const wordSpeech = createWordOnlySpeech(pair.wordNumber);

@@ -18,7 +18,7 @@ import { TrapExampleRow } from './TrapExampleRow';
 
 /** The title, the rules and the card's padding; the owl takes the rest of the card's height. */
 const HERO_TEXT_HEIGHT = { short: 106, regular: 150 };
-const MAX_OWL_SIZE = 320;
+const MAX_OWL_SIZE = 440;
 
 export function DetectiveStartScreen(): ReactElement {
   const navigation = useRootNavigation();

@@ -16,8 +16,8 @@ import { DirectionCard } from './setup/DirectionCard';
 import { SetupPrompt } from './setup/SetupPrompt';
 import { usePracticeSetup } from './setup/usePracticeSetup';
 
-/** The height of the prompt and both cards on a phone, less the last card's padding. */
-const MIN_HEIGHT_FOR_DIFFICULTY_CARD = 540;
+/** The height of the prompt and both cards on a phone. */
+const MIN_HEIGHT_FOR_DIFFICULTY_CARD = 548;
 
 export function PracticeSetupScreen(): ReactElement {
   const navigation = useRootNavigation();
@@ -29,6 +29,7 @@ export function PracticeSetupScreen(): ReactElement {
   const isCramped =
     !isSideBySide && (height === 0 ? isShort : height < MIN_HEIGHT_FOR_DIFFICULTY_CARD);
   const isUsable = setup.status !== 'nothing_usable';
+  const cardGap = isTablet ? spacing.lg : spacing.sm;
   const cardStyle = isSideBySide && styles.flexible;
 
   function startSession(): void {
@@ -42,14 +43,18 @@ export function PracticeSetupScreen(): ReactElement {
       <ScrollView
         alwaysBounceVertical={false}
         style={styles.scroller}
-        contentContainerStyle={[styles.content, { gap }, isTablet && styles.centred]}
+        contentContainerStyle={[
+          styles.content,
+          { gap: cardGap },
+          (isTablet || !isUsable) && styles.centred,
+        ]}
         onLayout={onLayout}
       >
         <SetupPrompt status={setup.status} />
-        <View style={[{ gap }, isSideBySide && styles.row]}>
+        <View style={[{ gap: cardGap }, isSideBySide && styles.row]}>
           <DirectionCard setup={setup} style={cardStyle} />
           {isUsable && !isCramped && (
-            <Card style={[cardStyle, isTablet && styles.tabletCard]}>
+            <Card style={[cardStyle, isTablet ? styles.tabletCard : styles.phoneCard]}>
               <DifficultyControls setup={setup} />
             </Card>
           )}
@@ -86,5 +91,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   footer: { alignItems: 'center' },
   flexible: { flex: 1 },
+  phoneCard: { paddingVertical: 10 },
   tabletCard: { justifyContent: 'center', gap: spacing.xl, padding: spacing.xl },
 });

@@ -23,7 +23,7 @@ const DISABLED_REASONS: Record<MicrophoneStatus, string | undefined> = {
   usable: undefined,
   switched_off: 'Mikrofon ist aus',
   denied: 'Mikrofon ist gesperrt',
-  unavailable: 'Keine Spracherkennung',
+  unavailable: 'Geht hier nicht',
 };
 
 /** The directions that an adult has enabled for this child, and whether to mix them. */
@@ -72,7 +72,7 @@ export function DirectionCard({ setup, style }: DirectionCardProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  phoneCard: { gap: 0, paddingVertical: 6 },
+  phoneCard: { gap: 0, paddingVertical: spacing.xs },
   tabletCard: { padding: spacing.xl, paddingVertical: spacing.lg },
   divider: { height: 1, backgroundColor: colours.border },
 });

@@ -15,13 +15,14 @@ const TITLES: Record<SetupStatus, string> = {
 
 /** The owl's question, or the reason why the start button is disabled. */
 export function SetupPrompt({ status }: { status: SetupStatus }): ReactElement {
-  const { isTablet, isLandscape } = useLayoutClass();
+  const { isShort, isTablet, isLandscape } = useLayoutClass();
   const title = TITLES[status];
   const isReady = status === 'ready';
   const onRepeat = useFocusInstruction(isReady ? [title, SETUP_SENTENCES.howToStart] : [title]);
   const pose = isReady ? 'idle' : 'think';
-  if (!isTablet) return <OwlPrompt title={title} pose={pose} onRepeat={onRepeat} />;
-  return (
-    <OwlHero title={title} pose={pose} owlSize={isLandscape ? 110 : 180} onRepeat={onRepeat} />
-  );
+  if (!isTablet && status !== 'nothing_usable') {
+    return <OwlPrompt title={title} pose={pose} onRepeat={onRepeat} />;
+  }
+  const owlSize = isShort || isLandscape ? 110 : 180;
+  return <OwlHero title={title} pose={pose} owlSize={owlSize} onRepeat={onRepeat} />;
 }
