@@ -17,7 +17,7 @@ interface CardChoicesProps {
 
 export const CARDS_PER_ROW = 5;
 export const CARD_GAP = spacing.xs;
-const MAX_FONT_SIZE = 26;
+const MAX_FONT_SIZE = 24;
 
 /** The cards of one place value, in rows of five like the material. */
 export function CardChoices({
@@ -34,7 +34,7 @@ export function CardChoices({
         const isChosen = hasCard(value, cardValue);
         const label = formatDigits(cardValue);
         const fittingSize =
-          (cardWidth - spacing.xs) / (label.length * SCHOOL_FONT_METRICS.digitWidth);
+          (cardWidth - spacing.md) / (String(cardValue).length * SCHOOL_FONT_METRICS.digitWidth);
         return (
           <PressableSurface
             key={cardValue}

@@ -9,7 +9,7 @@ import { listNonzeroPlaceValues, type PlaceValue } from '../../domain/numbers/pl
 import { createCardSpeech, createNumberSpeech } from '../../domain/speech/speechSegment';
 import { useElementSize } from '../../hooks/useElementSize';
 import { useSpeech } from '../../hooks/useSpeech';
-import { colours, radii, spacing } from '../../theme/theme';
+import { colours, getPlaceColours, radii, spacing } from '../../theme/theme';
 import { CARD_CELL_ASPECT_RATIO } from '../numbers/PlaceValueCard';
 import { playTapHaptic } from '../ui/haptics';
 import { Icon } from '../ui/Icon';
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.xl,
     borderRadius: radii.button,
-    backgroundColor: colours.background,
+    backgroundColor: getPlaceColours(0, false).column,
     overflow: 'hidden',
   },
   pressed: { backgroundColor: colours.inset },

@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 
 import type { PositionedPiece } from '../../domain/material/boardScene';
+import type { HeaderVariant } from '../../domain/material/columnHeader';
 import type { Rect, Size } from '../../domain/material/geometry';
 import { describePieces, getPieceName } from '../../domain/material/pieceNames';
 import { PLACE_VALUE_LABELS, type PlaceValue } from '../../domain/numbers/placeValue';
@@ -24,6 +25,7 @@ interface BoardColumnProps {
   dropRect: Rect;
   pieces: readonly PositionedPiece[];
   pieceSize: Size;
+  headerVariant: HeaderVariant;
   isColoured: boolean;
   showsCount: boolean;
   isDisabled: boolean;
@@ -39,6 +41,7 @@ export function BoardColumn({
   dropRect,
   pieces,
   pieceSize,
+  headerVariant,
   isColoured,
   showsCount,
   isDisabled,
@@ -103,7 +106,7 @@ export function BoardColumn({
           <ColumnHeader
             placeValue={placeValue}
             count={showsCount ? restingPieces.length : null}
-            width={rect.width}
+            variant={headerVariant}
             isColoured={isColoured}
           />
         </View>

@@ -8,6 +8,7 @@ import {
   positionPieces,
   type PositionedPiece,
 } from '../../domain/material/boardScene';
+import { chooseHeaderVariant } from '../../domain/material/columnHeader';
 import { getCentre, type Rect } from '../../domain/material/geometry';
 import { getPieceSize } from '../../domain/material/pieceGeometry';
 import {
@@ -110,6 +111,7 @@ export function MaterialBoard({
           pieces={pieces.filter((piece) => piece.placeValue === placeValue)}
           pieceSize={getPieceSize(placeValue, layout.unitSize)}
           isColoured={isColoured}
+          headerVariant={chooseHeaderVariant(layout.columns)}
           showsCount={showsCounts}
           isDisabled={isDisabled}
           onRemove={removePiece}

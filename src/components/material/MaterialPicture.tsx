@@ -22,8 +22,8 @@ interface MaterialPictureProps {
   comparedValue?: number;
 }
 
-/** Too narrow for a full name, so that all labels of a picture are letters. */
-const MAX_LABEL_WIDTH = 60;
+/** Larger numbers have too many labels for the regular type. */
+const MAX_VALUE_FOR_LARGE_LABELS = 999;
 
 /** The material of `value`, fitted into the parent. The place value being spoken lights up. */
 export function MaterialPicture({
@@ -40,10 +40,11 @@ export function MaterialPicture({
     counts,
     isOrderReversed ? [...placeValues].reverse() : placeValues,
   );
+  const labelVariant = value > MAX_VALUE_FOR_LARGE_LABELS ? 'small' : 'letter';
   const { columns } = layOutPicture(value, {
     size: { width, height },
     isOrderReversed,
-    hasLabels,
+    headerVariant: hasLabels ? labelVariant : null,
     comparedValue,
   });
   return (
@@ -63,7 +64,7 @@ export function MaterialPicture({
               <ColumnHeader
                 placeValue={placeValue}
                 count={counts[placeValue]}
-                width={Math.min(rect.width, MAX_LABEL_WIDTH)}
+                variant={labelVariant}
                 isColoured={isColoured}
               />
             )}

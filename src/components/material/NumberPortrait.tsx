@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { formatDigits } from '../../domain/numbers/digitString';
+import { formatNumberWord } from '../../domain/numbers/numberWord';
 import { createNumberSpeech, type PlaybackMode } from '../../domain/speech/speechSegment';
 import { useElementSize } from '../../hooks/useElementSize';
 import { useSpeech } from '../../hooks/useSpeech';
@@ -10,6 +11,7 @@ import { NumberDigits } from '../numbers/NumberDigits';
 import { NumberWord } from '../numbers/NumberWord';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
+import { SCHOOL_FONT_METRICS } from '../ui/SchoolText';
 import { MaterialPicture } from './MaterialPicture';
 
 interface NumberPortraitProps {
@@ -26,7 +28,9 @@ interface NumberPortraitProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const MIN_HEIGHT_FOR_BUTTON_ROW = 300;
+/** On a lower card the speaker button stands beside the digits and leaves the material more room. */
+const MIN_HEIGHT_FOR_BUTTON_ROW = { short: 300, long: 400 };
+const HORIZONTAL_PADDING = 6;
 const MIN_WIDTH_FOR_LARGE_TYPE = 260;
 const LONG_NUMBER = 1000;
 
@@ -43,9 +47,21 @@ export function NumberPortrait({
 }: NumberPortraitProps): ReactElement {
   const { speak } = useSpeech();
   const { width, height, onLayout } = useElementSize();
-  const hasButtonRow = height >= MIN_HEIGHT_FOR_BUTTON_ROW;
+  const isLong = Math.max(value, comparedValue ?? 0) >= LONG_NUMBER;
+  const hasButtonRow = height >= MIN_HEIGHT_FOR_BUTTON_ROW[isLong ? 'long' : 'short'];
   const isLarge = hasButtonRow && width >= MIN_WIDTH_FOR_LARGE_TYPE;
   const smallDigitSize = hasButtonRow ? 52 : 38;
+  // The longer of the two words sets the size of both.
+  const letterCount = Math.max(
+    ...[value, comparedValue ?? value].map((each) => formatNumberWord(each).length),
+  );
+  const singleLineSize = Math.floor(
+    (width - 2 * HORIZONTAL_PADDING) / (letterCount * SCHOOL_FONT_METRICS.letterWidth),
+  );
+  const wordSize = Math.max(
+    Math.min(singleLineSize, isLarge ? 28 : 22),
+    isLong && !isLarge ? 12 : 14,
+  );
   const speakerButton = (
     <IconButton
       icon="volume-high"
@@ -63,8 +79,8 @@ export function NumberPortrait({
       </View>
       <NumberWord
         value={value}
-        maxFontSize={isLarge ? 28 : 22}
-        minFontSize={value < LONG_NUMBER || isLarge ? 14 : 12}
+        maxFontSize={wordSize}
+        minFontSize={wordSize}
         markedSegmentIndexes={markedSegmentIndexes}
       />
       <MaterialPicture
@@ -83,7 +99,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 6,
+    paddingHorizontal: HORIZONTAL_PADDING,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },

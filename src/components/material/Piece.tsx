@@ -16,7 +16,9 @@ interface PieceProps {
   isColoured: boolean;
 }
 
-const SMALL_PIECE_WIDTH = { cube: 9, rod: 9, plate: 60, block: 78 };
+/** A narrower piece gets a thinner outline. */
+const SMALL_PIECE_WIDTH = { cube: 8, rod: 8, plate: 45, block: 60 };
+const MIDDLE_GROOVE_OPACITIES = { rod: 1, plate: 0.55, block: 0.3 };
 
 /** One cube, rod, plate, block or card. It fills its parent, whose size is `width` × `height`. */
 export function Piece({ placeValue, width, height, isColoured }: PieceProps): ReactElement {
@@ -45,8 +47,12 @@ export function Piece({ placeValue, width, height, isColoured }: PieceProps): Re
 
   const size = { width, height };
   const strokeWidth = Math.min(width / SMALL_PIECE_WIDTH[kind] + 0.2, 1.4);
-  const block = kind === 'block' ? createBlockPaths(size, strokeWidth / 2) : null;
-  const flatGrooves = kind === 'rod' ? createRodGrooves(size) : createPlateGrooves(size);
+  // A white rim sets overlapping plates and blocks apart, so that they can be counted.
+  const rimWidth = kind === 'plate' || kind === 'block' ? strokeWidth : 0;
+  const inset = rimWidth + strokeWidth / 2;
+  const block = kind === 'block' ? createBlockPaths(size, inset) : null;
+  const cornerRadius = Math.min(kind === 'plate' ? width * 0.03 : width * 0.18, 3);
+  const flatGrooves = kind === 'rod' ? createRodGrooves(size) : createPlateGrooves(size, inset);
   const grooves = block?.grooves ?? flatGrooves;
   return (
     <Svg
@@ -60,24 +66,30 @@ export function Piece({ placeValue, width, height, isColoured }: PieceProps): Re
     >
       {block ? (
         <>
+          <Path d={block.outline} stroke={colours.card} strokeWidth={2 * inset} />
           <Path d={block.outline} fill={material} />
           <Path d={block.top} fill={colours.card} fillOpacity={0.35} />
           <Path d={block.side} fill={materialEdge} fillOpacity={0.3} />
         </>
       ) : (
-        <Rect
-          x={strokeWidth / 2}
-          y={strokeWidth / 2}
-          width={width - strokeWidth}
-          height={height - strokeWidth}
-          rx={Math.min(width * 0.18, 3)}
-          fill={material}
-        />
+        <>
+          {rimWidth > 0 && (
+            <Rect {...size} rx={cornerRadius + inset} fill={colours.card} stroke="none" />
+          )}
+          <Rect
+            x={inset}
+            y={inset}
+            width={width - 2 * inset}
+            height={height - 2 * inset}
+            rx={cornerRadius}
+            fill={material}
+          />
+        </>
       )}
       {kind !== 'cube' && (
         <>
-          <Path d={grooves.fine} strokeOpacity={0.4} strokeWidth={strokeWidth * 0.7} />
-          <Path d={grooves.middle} strokeOpacity={block ? 0.4 : 1} />
+          <Path d={grooves.fine} strokeOpacity={0.35} strokeWidth={strokeWidth * 0.6} />
+          <Path d={grooves.middle} strokeOpacity={MIDDLE_GROOVE_OPACITIES[kind]} />
         </>
       )}
     </Svg>

@@ -30,7 +30,7 @@ interface SupplyTileProps {
 
 /** The cube edge of each symbol; true proportions would make the cube a dot. */
 const SYMBOL_UNIT_SIZES = { cube: 16, rod: 9, plate: 3.4, block: 2.8, card: 5.5 };
-const MIN_WIDTH_FOR_PLUS = 88;
+const MIN_WIDTH_FOR_PLUS = 100;
 const PLUS_SIZE = 16;
 
 export function SupplyTile({

@@ -22,10 +22,12 @@ export function createRodGrooves({ width, height }: Size): GroovePaths {
   return createGrooves((fraction) => `M0 ${fraction * height}h${width}`);
 }
 
-export function createPlateGrooves({ width }: Size): GroovePaths {
-  return createGrooves(
-    (fraction) => `M0 ${fraction * width}h${width}M${fraction * width} 0v${width}`,
-  );
+export function createPlateGrooves({ width }: Size, inset: number): GroovePaths {
+  const edge = width - 2 * inset;
+  return createGrooves((fraction) => {
+    const position = inset + fraction * edge;
+    return `M${inset} ${position}h${edge}M${position} ${inset}v${edge}`;
+  });
 }
 
 interface BlockPaths {

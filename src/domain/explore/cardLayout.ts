@@ -18,6 +18,8 @@ export interface CardLayoutOptions {
 /** The room for a plus sign, and the gap between lines, relative to the card's height. */
 export const PLUS_WIDTH_RATIO = 0.55;
 const LINE_GAP_RATIO = 0.12;
+/** The two longest cards are about as wide as all the others. */
+const UPPER_LINE_LENGTH = 2;
 const MAX_CARD_HEIGHT = 104;
 
 /** Right-aligned, so that each card covers the zeros of the one below. */
@@ -66,10 +68,10 @@ function layOutLines(options: CardLayoutOptions, lines: readonly PlaceValue[][])
 /** "40 + 7": in one line, two lines or one line per card, whichever gives the largest cards. */
 export function layOutSeparateCards(options: CardLayoutOptions): CardLayout {
   const { placeValues } = options;
-  const twoLineSplits = placeValues
-    .slice(1)
-    .map((_, index) => [placeValues.slice(0, index + 1), placeValues.slice(index + 1)]);
-  return [[[...placeValues]], placeValues.map((placeValue) => [placeValue]), ...twoLineSplits]
+  const singleLine = [[...placeValues]];
+  const linePerCard = placeValues.map((placeValue) => [placeValue]);
+  const twoLines = [placeValues.slice(0, UPPER_LINE_LENGTH), placeValues.slice(UPPER_LINE_LENGTH)];
+  return [singleLine, linePerCard, ...(placeValues.length > 3 ? [twoLines] : [])]
     .map((lines) => layOutLines(options, lines))
     .reduce((best, layout) => (layout.cardHeight > best.cardHeight ? layout : best));
 }

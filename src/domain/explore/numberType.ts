@@ -19,7 +19,7 @@ const MAX_DIGIT_SIZE = 140;
 /** One word on two lines is harder to see as one word, so it first shrinks to this size. */
 const MIN_SINGLE_LINE_SIZE = 18;
 const UNDERLINE_HEIGHT = 4;
-const DIGIT_TO_WORD_RATIO = 2.2;
+const DIGIT_TO_WORD_RATIO = 2.5;
 
 function countLines(segmentLengths: readonly number[], lettersPerLine: number): number {
   let lineCount = 1;
@@ -38,20 +38,22 @@ function countLines(segmentLengths: readonly number[], lettersPerLine: number): 
 export function fitNumberType(value: number, size: Size, metrics: FontMetrics): NumberType {
   const segmentLengths = splitNumberWord(value).map(({ text }) => text.length);
   const letterCount = segmentLengths.reduce((sum, length) => sum + length);
+  const countWordLines = (wordSize: number): number =>
+    countLines(segmentLengths, size.width / (wordSize * metrics.letterWidth));
   const getDigitSize = (wordSize: number): number => {
-    const lineCount = countLines(segmentLengths, size.width / (wordSize * metrics.letterWidth));
-    const wordHeight = lineCount * (wordSize * metrics.lineHeight + UNDERLINE_HEIGHT);
-    return Math.floor((size.height - wordHeight) / metrics.lineHeight);
+    const lineHeight = wordSize * metrics.lineHeight + UNDERLINE_HEIGHT;
+    return Math.floor((size.height - countWordLines(wordSize) * lineHeight) / metrics.lineHeight);
   };
+  const isTooLarge = (wordSize: number): boolean =>
+    getDigitSize(wordSize) < DIGIT_TO_WORD_RATIO * wordSize ||
+    (countWordLines(wordSize) > 2 && wordSize > MIN_SINGLE_LINE_SIZE);
 
   const singleLineSize = Math.floor(size.width / (letterCount * metrics.letterWidth));
   let wordSize = Math.min(
     MAX_WORD_SIZE,
     singleLineSize >= MIN_SINGLE_LINE_SIZE ? singleLineSize : 1.5 * MIN_SINGLE_LINE_SIZE,
   );
-  while (wordSize > MIN_WORD_SIZE && getDigitSize(wordSize) < DIGIT_TO_WORD_RATIO * wordSize) {
-    wordSize -= 1;
-  }
+  while (wordSize > MIN_WORD_SIZE && isTooLarge(wordSize)) wordSize -= 1;
   const digitSize = Math.min(Math.max(getDigitSize(wordSize), MIN_DIGIT_SIZE), MAX_DIGIT_SIZE);
   return { digitSize, wordSize };
 }

@@ -8,6 +8,8 @@ interface Pattern {
   pieceStep: Point;
   groupGap: Point;
   lineStep: Point;
+  /** Added after every second line, so that two lines of five read as a ten. */
+  pairGapWidth?: number;
   isFan: boolean;
 }
 
@@ -17,6 +19,7 @@ export interface Arrangement extends Size {
 }
 
 const GROUP_SIZE = 5;
+const CARD_MARGIN_RATIO = 0.2;
 const LEGIBLE_GAP = 1.5;
 const LEGIBLE_FAN_STEP = 4;
 
@@ -51,18 +54,30 @@ function createFan(lineLength: number, piece: Size, pieceStep: Point): Pattern {
   };
 }
 
+/** Each piece is offset in both directions; along one edge only, plates merge into one grid. */
 function listFans(piece: Size, step: number): Pattern[] {
   const pieceSteps = [
     { x: step, y: step * 1.6 },
-    { x: step / 2, y: step * 1.6 },
-    { x: step / 2, y: step },
-    { x: 0, y: step * 1.6 },
-    { x: 0, y: step },
-    { x: step, y: step / 3 },
+    { x: step * 0.6, y: step * 1.6 },
+    { x: step * 0.6, y: step },
+    { x: step / 4, y: step },
+    { x: step, y: step / 2 },
   ];
-  return [GROUP_SIZE, 10, 30].flatMap((lineLength) =>
+  return [10, GROUP_SIZE, 30].flatMap((lineLength) =>
     pieceSteps.map((pieceStep) => createFan(lineLength, piece, pieceStep)),
   );
+}
+
+/** Stacks of five, in which only the margin of a covered card shows and no cut-off digits. */
+function listCardStacks(card: Size, gap: number): Pattern[] {
+  const pieceStep = { x: 0, y: card.height * CARD_MARGIN_RATIO };
+  const stackRow = createFan(GROUP_SIZE, card, pieceStep);
+  const stackHeight = card.height + (GROUP_SIZE - 1) * pieceStep.y;
+  return [
+    { ...stackRow, lineStep: { x: 0, y: stackHeight + 2 * gap } },
+    stackRow,
+    ...[10, 30].map((lineLength) => createFan(lineLength, card, { x: 0, y: pieceStep.y / 2 })),
+  ];
 }
 
 function listPatterns(placeValue: PlaceValue, count: number, unitSize: number): Pattern[] {
@@ -70,14 +85,19 @@ function listPatterns(placeValue: PlaceValue, count: number, unitSize: number): 
   const gap = scaleLength(unitSize, 0.3, LEGIBLE_GAP);
   const kind = getPieceKind(placeValue);
   if (kind === 'cube') {
-    return [GROUP_SIZE, 10, 15].map((lineLength) => createColumns(lineLength, piece, gap));
+    const tens = {
+      ...createColumns(GROUP_SIZE, piece, gap),
+      lineStep: { x: piece.width + 1.3 * gap, y: 0 },
+      pairGapWidth: 1.7 * gap,
+    };
+    return [tens, ...[10, 15].map((lineLength) => createColumns(lineLength, piece, gap))];
   }
   if (kind === 'rod') {
     return [30, 15, 10, GROUP_SIZE].map((lineLength) => createRows(lineLength, piece, gap));
   }
   const columns = [GROUP_SIZE, 10].map((lineLength) => createColumns(lineLength, piece, gap));
+  if (kind === 'card') return [...columns, ...listCardStacks(piece, gap)];
   const fans = listFans(piece, scaleLength(unitSize, 1.2, LEGIBLE_FAN_STEP));
-  if (kind === 'card') return [...columns, ...fans];
   // Shorter rows would hide the structure of five.
   const rowLengths = count > GROUP_SIZE ? [GROUP_SIZE] : [GROUP_SIZE, 3, 2];
   const rows = rowLengths.map((lineLength) => createRows(lineLength, piece, 2 * gap));
@@ -86,12 +106,13 @@ function listPatterns(placeValue: PlaceValue, count: number, unitSize: number): 
 
 /** The top left corner of the piece at `index`, relative to that of the arrangement. */
 export function getPieceOffset(pattern: Pattern, index: number): Point {
-  const { lineLength, pieceStep, groupGap, lineStep } = pattern;
+  const { lineLength, pieceStep, groupGap, lineStep, pairGapWidth = 0 } = pattern;
   const lineIndex = Math.floor(index / lineLength);
   const indexInLine = index % lineLength;
   const groupIndex = Math.floor(indexInLine / GROUP_SIZE);
+  const lineX = lineIndex * lineStep.x + Math.floor(lineIndex / 2) * pairGapWidth;
   return {
-    x: lineIndex * lineStep.x + indexInLine * pieceStep.x + groupIndex * groupGap.x,
+    x: lineX + indexInLine * pieceStep.x + groupIndex * groupGap.x,
     y: lineIndex * lineStep.y + indexInLine * pieceStep.y + groupIndex * groupGap.y,
   };
 }

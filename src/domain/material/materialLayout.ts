@@ -30,8 +30,6 @@ export interface MaterialLayout {
 
 type Row = readonly PlaceValue[];
 
-export const COLUMN_HEADER_HEIGHT = 26;
-
 const COLUMN_GAP = 4;
 const MIN_UNIT_SIZE = 0.5;
 /** Pieces overlap only where separate ones would have a smaller cube edge than this. */
@@ -40,6 +38,8 @@ const LEGIBLE_UNIT_SIZE = 7;
 const MIN_GAIN = 1.2;
 /** The shares of the width, which keep the borders still while pieces come and go. */
 const COLUMN_WEIGHTS = [1, 1.5, 2, 2, 1.2, 1.2, 1.2] as const;
+/** Where `minColumnWidth` is too much, a column keeps this share of the mean width. */
+const MIN_WIDTH_SHARE = 0.8;
 const BISECTION_STEP_COUNT = 8;
 
 /** The largest value that `isAccepted`, or `minimum` if there is none. */
@@ -90,7 +90,7 @@ function listMinWidths(options: LayoutOptions, fit: Fit, row: Row): number[] {
     const widths = listFitting(options, fit, placeValue).map(({ width }) => width);
     return Math.max(
       Math.min(...widths) + 2 * options.padding,
-      Math.min(options.minColumnWidth, equalWidth * 0.6),
+      Math.min(options.minColumnWidth, equalWidth * MIN_WIDTH_SHARE),
     );
   });
 }

@@ -1,12 +1,14 @@
 import { createMaterialCounts } from '../numbers/material';
 import { listNonzeroPlaceValues } from '../numbers/placeValue';
+import { HEADER_HEIGHTS, type HeaderVariant } from './columnHeader';
 import type { Size } from './geometry';
-import { COLUMN_HEADER_HEIGHT, layOutMaterial, type MaterialLayout } from './materialLayout';
+import { layOutMaterial, type MaterialLayout } from './materialLayout';
 
 interface PictureOptions {
   size: Size;
   isOrderReversed: boolean;
-  hasLabels: boolean;
+  /** Null for a picture without labels. */
+  headerVariant: HeaderVariant | null;
   comparedValue?: number;
 }
 
@@ -14,14 +16,15 @@ const MAX_UNIT_SIZE = 30;
 const LABEL_WIDTH = 36;
 
 function layOutValue(value: number, options: PictureOptions, maxUnitSize: number): MaterialLayout {
+  const { headerVariant } = options;
   const placeValues = listNonzeroPlaceValues(value);
   return layOutMaterial({
     counts: createMaterialCounts(value),
     placeValues: options.isOrderReversed ? placeValues.reverse() : placeValues,
     size: options.size,
-    headerHeight: options.hasLabels ? COLUMN_HEADER_HEIGHT : 0,
+    headerHeight: headerVariant ? HEADER_HEIGHTS[headerVariant] : 0,
     padding: 2,
-    minColumnWidth: options.hasLabels ? LABEL_WIDTH : 0,
+    minColumnWidth: headerVariant ? LABEL_WIDTH : 0,
     maxUnitSize,
     isStretched: false,
   });

@@ -9,10 +9,12 @@ const PIECE_KINDS = ['cube', 'rod', 'plate', 'block', 'card', 'card', 'card'] as
 /** How far the top and the side of a thousand block recede, in cube edges. */
 export const BLOCK_DEPTH = 3;
 
+/** Below it, cubes and rods give up their true proportions, since they could not be counted. */
+const LEGIBLE_THICKNESS = 4.5;
 const CARD_ASPECT_RATIO = 2.5;
 const CARD_WIDTH_IN_UNITS = 12;
 const LEGIBLE_CARD_WIDTH = 44;
-const MAX_CARD_WIDTH = 130;
+const MAX_CARD_WIDTH = 110;
 
 export function getPieceKind(placeValue: PlaceValue): PieceKind {
   return PIECE_KINDS[placeValue];
@@ -27,11 +29,12 @@ export function scaleLength(unitSize: number, unitCount: number, legibleLength: 
 /** `unitSize` is the edge of a cube. */
 export function getPieceSize(placeValue: PlaceValue, unitSize: number): Size {
   const edge = BUNDLE_SIZE * unitSize;
+  const thickness = scaleLength(unitSize, 1, LEGIBLE_THICKNESS);
   switch (getPieceKind(placeValue)) {
     case 'cube':
-      return { width: unitSize, height: unitSize };
+      return { width: thickness, height: thickness };
     case 'rod':
-      return { width: unitSize, height: edge };
+      return { width: thickness, height: edge };
     case 'plate':
       return { width: edge, height: edge };
     case 'block':
@@ -47,8 +50,10 @@ export function getPieceSize(placeValue: PlaceValue, unitSize: number): Size {
 /** Where the part at `partIndex` (0 to 9) lies inside the piece of `placeValue` at `rect`. */
 export function getPartRect(placeValue: PlaceValue, rect: Rect, partIndex: number): Rect {
   switch (getPieceKind(placeValue)) {
-    case 'rod':
-      return { ...rect, y: rect.y + partIndex * rect.width, height: rect.width };
+    case 'rod': {
+      const step = (rect.height - rect.width) / (BUNDLE_SIZE - 1);
+      return { ...rect, y: rect.y + partIndex * step, height: rect.width };
+    }
     case 'plate': {
       const width = rect.width / BUNDLE_SIZE;
       return { ...rect, x: rect.x + partIndex * width, width };

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { EXPLORE_SENTENCES } from '../../domain/speech/sentences/exploreSentences';
+import { useFocusInstruction } from '../../hooks/useFocusInstruction';
 import { useLayoutClass } from '../../hooks/useLayoutClass';
 import { spacing } from '../../theme/theme';
 import { ComparisonCards } from './comparison/ComparisonCards';
@@ -15,9 +17,11 @@ export function TabletLayout({ isComparing, onComparingChange }: ComparisonProps
   const hasDigitPanel = !(isShort && isComparing);
   const isDigitPanelLow = isShort || isComparing;
   const landscapeDigitStyle = isDigitPanelLow ? styles.lowDigitPanel : styles.digitPanel;
+  const topRowStyle = [styles.topRow, isComparing && styles.highTopRow];
+  useFocusInstruction([EXPLORE_SENTENCES.buildNumber]);
   return (
     <View style={[styles.group, isLandscape && styles.row]}>
-      <View style={[styles.group, isLandscape ? styles.sideColumn : styles.topRow]}>
+      <View style={[styles.group, isLandscape ? styles.sideColumn : topRowStyle]}>
         <View style={styles.numberSection}>
           {isComparing ? <ComparisonCards /> : <NumberCard style={styles.fill} />}
           <ComparisonSwitch isComparing={isComparing} onComparingChange={onComparingChange} />
@@ -44,6 +48,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   sideColumn: { flex: 1.1 },
   topRow: { flex: 1.05, flexDirection: 'row' },
+  highTopRow: { flex: 1.45 },
   mainColumn: { flex: 2 },
   numberSection: { flex: 1.3, gap: 2 },
   digitPanel: { height: 250 },

@@ -45,6 +45,6 @@ export function CompactNumberCard({ onCompare }: CompactNumberCardProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.xs, padding: spacing.sm - 1 },
+  card: { flexDirection: 'row', gap: 6, padding: spacing.sm - 1 },
   buttons: { gap: 7, paddingBottom: 3, justifyContent: 'center' },
 });

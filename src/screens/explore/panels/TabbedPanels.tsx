@@ -3,8 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Card } from '../../../components/ui/Card';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
-import { createSentenceSpeech } from '../../../domain/speech/speechSegment';
-import { useSpeech } from '../../../hooks/useSpeech';
+import { useFocusInstruction } from '../../../hooks/useFocusInstruction';
 import { spacing } from '../../../theme/theme';
 import { PANEL_NAMES, PANELS, type PanelName } from './panels';
 
@@ -18,13 +17,8 @@ const TAB_OPTIONS = PANEL_NAMES.map((value) => ({ value, ...PANELS[value] }));
 
 /** One panel at a time. A tap on a tab, the selected one too, speaks its instruction. */
 export function TabbedPanels({ selectedName, style, onSelect }: TabbedPanelsProps): ReactElement {
-  const { speak } = useSpeech();
-  const { Panel } = PANELS[selectedName];
-
-  function selectPanel(name: PanelName): void {
-    onSelect(name);
-    void speak(createSentenceSpeech(PANELS[name].instruction));
-  }
+  const { Panel, instruction } = PANELS[selectedName];
+  const repeatInstruction = useFocusInstruction([instruction]);
 
   return (
     <Card style={[styles.card, style]}>
@@ -32,7 +26,7 @@ export function TabbedPanels({ selectedName, style, onSelect }: TabbedPanelsProp
         label="Eingabe"
         options={TAB_OPTIONS}
         selectedValue={selectedName}
-        onChange={selectPanel}
+        onChange={(name) => (name === selectedName ? repeatInstruction() : onSelect(name))}
       />
       <Panel />
     </Card>
