@@ -14,6 +14,8 @@ interface DirectionRowProps {
   isDisabled?: boolean;
   /** A second line, such as the reason why the row is disabled. */
   detail?: string;
+  /** False where a large system font needs the width. */
+  hasPictogram?: boolean;
   onChange: (isChecked: boolean) => void;
 }
 
@@ -31,6 +33,7 @@ export function DirectionRow({
   isChecked,
   isDisabled,
   detail,
+  hasPictogram = true,
   onChange,
 }: DirectionRowProps): ReactElement {
   const { source, target } = PICTOGRAMS[direction];
@@ -46,15 +49,17 @@ export function DirectionRow({
       style={styles.row}
       onPress={() => onChange(!isChecked)}
     >
-      <View aria-hidden style={[styles.pictogram, isDisabled && styles.dimmed]}>
-        {source === 'digits' ? (
-          <SchoolText fontSize={16}>47</SchoolText>
-        ) : (
-          <Icon name={source} size={20} />
-        )}
-        <Icon name="arrow-forward" size={12} colour={colours.textSecondary} />
-        <Icon name={target} size={20} />
-      </View>
+      {hasPictogram && (
+        <View aria-hidden style={[styles.pictogram, isDisabled && styles.dimmed]}>
+          {source === 'digits' ? (
+            <SchoolText fontSize={16}>47</SchoolText>
+          ) : (
+            <Icon name={source} size={20} />
+          )}
+          <Icon name="arrow-forward" size={12} colour={colours.textSecondary} />
+          <Icon name={target} size={20} />
+        </View>
+      )}
       <View style={styles.texts}>
         <Text variant="label" colour={isDisabled ? colours.textSecondary : colours.text}>
           {label}

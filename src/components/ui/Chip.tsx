@@ -25,12 +25,13 @@ export function Chip({ label, icon, tone = 'plain' }: ChipProps): ReactElement {
 
 const styles = StyleSheet.create({
   chip: {
+    maxWidth: '100%',
     minHeight: 32,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: 10,
-    borderRadius: radii.pill,
+    borderRadius: radii.button,
     borderWidth: 1,
     borderColor: colours.border,
     backgroundColor: colours.card,
