@@ -16,6 +16,8 @@ interface WritingPadProps {
   spokenValue?: number;
   /** A disabled pad marks the digit that `DigitChoiceSheet` asks about. */
   isDisabled?: boolean;
+  /** False leaves out undo and clear, and gives their room to the ink. */
+  hasControls?: boolean;
 }
 
 /** Boxes or a free line to write on, with the recognised digits, undo and clear. Fills its parent. */
@@ -24,10 +26,11 @@ export function WritingPad({
   isColoured,
   spokenValue,
   isDisabled = false,
+  hasControls = true,
 }: WritingPadProps): ReactElement {
   const { width, height, onLayout } = useElementSize();
   const { boxCount, strokes, groups, reading, undoStroke, clearStrokes } = handwriting;
-  const layout = computePadLayout({ width, height }, boxCount);
+  const layout = computePadLayout({ width, height }, boxCount, hasControls);
   const hasRoom = layout.frames.every((frame) => frame.width > 0 && frame.height > 0);
   const highlightedGroup = groups.find(
     (group) => isDisabled && reading.status === 'unsure' && group.strokes === reading.strokes,
@@ -50,12 +53,14 @@ export function WritingPad({
               />
             )}
           </InkSurface>
-          <PadControls
-            position={layout.controlsPosition}
-            isDisabled={isDisabled || strokes.length === 0}
-            onUndo={undoStroke}
-            onClear={clearStrokes}
-          />
+          {hasControls && (
+            <PadControls
+              position={layout.controlsPosition}
+              isDisabled={isDisabled || strokes.length === 0}
+              onUndo={undoStroke}
+              onClear={clearStrokes}
+            />
+          )}
         </View>
       )}
     </View>

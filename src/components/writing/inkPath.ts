@@ -9,7 +9,7 @@ export const INK_PATH_PROPS = {
 } as const;
 
 export function getInkWidth({ width, height }: Size): number {
-  return Math.min(9, Math.max(3.5, Math.min(width, 0.6 * height) / 19));
+  return Math.min(9, Math.max(4, Math.min(width, 0.9 * height) / 20));
 }
 
 function formatPoint(x: number, y: number): string {

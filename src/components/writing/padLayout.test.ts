@@ -60,3 +60,7 @@ it('keeps seven boxes in one row on a tablet', () => {
 it.each([1, 2, 3, 4, 5, 6, 7])('keeps %i boxes 44 points wide on a small phone', (boxCount) => {
   expect(computePadLayout(SMALL_PHONE, boxCount).frames[0]?.width).toBeGreaterThanOrEqual(44);
 });
+
+it.each([6, null])('gives the room of absent controls to the ink, with boxCount %s', (boxCount) => {
+  expect(computePadLayout(SMALL_PHONE, boxCount, false).surface).toEqual(SMALL_PHONE);
+});

@@ -3,7 +3,7 @@ import type { Rectangle, Size } from '../../handwriting/geometry';
 import { sizes, spacing } from '../../theme/theme';
 import { PLACE_BOX_LABEL_HEIGHT } from '../numbers/PlaceBox';
 
-export type ControlsPosition = 'below' | 'beside';
+export type ControlsPosition = 'below' | 'beside' | 'none';
 
 export interface PadLayout {
   controlsPosition: ControlsPosition;
@@ -33,6 +33,7 @@ const COMFORTABLE_BOX_WIDTH = 84;
 const MIN_LAYOUT_GAIN = 1.12;
 
 function getSurface({ width, height }: Size, controlsPosition: ControlsPosition): Size {
+  if (controlsPosition === 'none') return { width, height };
   return controlsPosition === 'below'
     ? { width, height: height - CONTROLS_SIZE - CONTROLS_GAP }
     : { width: width - sizes.touchTarget - CONTROLS_GAP, height };
@@ -43,9 +44,7 @@ function getPrintHeight(rowHeight: number): number {
   return rowHeight < 400 ? 30 : 44;
 }
 
-function layOutLine(size: Size): PadLayout {
-  // The line needs width, so the controls move aside only on a wide and low pad.
-  const controlsPosition = size.width > 2.5 * size.height ? 'beside' : 'below';
+function layOutLine(size: Size, controlsPosition: ControlsPosition): PadLayout {
   const { width, height: availableHeight } = getSurface(size, controlsPosition);
   const printHeight = getPrintHeight(availableHeight);
   const height = Math.min(availableHeight - printHeight, MAX_LINE_HEIGHT, 0.8 * width);
@@ -100,17 +99,25 @@ function getDigitWidth({ frames: [box] }: PadLayout): number {
 }
 
 /** Chooses the arrangement of boxes and controls that leaves the most room for a finger. */
-export function computePadLayout(size: Size, boxCount: number | null): PadLayout {
-  if (boxCount === null) return layOutLine(size);
+export function computePadLayout(
+  size: Size,
+  boxCount: number | null,
+  hasControls = true,
+): PadLayout {
+  if (boxCount === null) {
+    // The line needs width, so the controls move aside only on a wide and low pad.
+    const controlsPosition = size.width > 2.5 * size.height ? 'beside' : 'below';
+    return layOutLine(size, hasControls ? controlsPosition : 'none');
+  }
+  const controlsPositions: ControlsPosition[] = hasControls ? ['below', 'beside'] : ['none'];
   const arrangements = [[boxCount]];
   if (hasGapBefore(boxCount - UNITS_GROUP_LENGTH, boxCount)) {
     arrangements.push([boxCount - UNITS_GROUP_LENGTH, UNITS_GROUP_LENGTH]);
   }
   return arrangements
-    .flatMap((rowLengths) => [
-      layOutRows(size, rowLengths, 'below'),
-      layOutRows(size, rowLengths, 'beside'),
-    ])
+    .flatMap((rowLengths) =>
+      controlsPositions.map((position) => layOutRows(size, rowLengths, position)),
+    )
     .reduce((best, layout) =>
       getDigitWidth(layout) > getDigitWidth(best) * MIN_LAYOUT_GAIN ? layout : best,
     );
