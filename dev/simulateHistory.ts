@@ -115,7 +115,9 @@ export function simulateHistory(options: HistoryOptions): Task[] {
       profileId: 'simulated',
       sessionId: `session-${seed}-${sessionIndex}`,
       durationMs: TASK_DURATION_MS,
-      at: new Date(sessionEndMs - (outcomes.length - taskIndex) * TASK_DURATION_MS).toISOString(),
+      at: new Date(
+        sessionEndMs - (outcomes.length - 1 - taskIndex) * TASK_DURATION_MS,
+      ).toISOString(),
     }));
   });
 }

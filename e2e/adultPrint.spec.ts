@@ -52,6 +52,8 @@ test('the fullest Review fits one A4 page', async ({ page }) => {
   const review = reviewTasks([...history, ...longAnswers]);
   const [firstPattern, ...otherPatterns] = PATTERNS;
   review.assessment = { kind: 'patterns', patterns: [firstPattern, ...otherPatterns] };
+  review.comparison.result = 'place_value';
+  for (const { reversals } of review.trend) reversals.count = reversals.base;
   await page.setContent(renderReviewPage({ name: 'W'.repeat(20), range: 1_000_000 }, review));
 
   expect(await countPdfPages(page, 'fullest.pdf')).toBe(1);

@@ -67,7 +67,9 @@ test('class of 30', async ({ page }) => {
   const moreChildren = MORE_NAMES.split(' ').map((name) => ({ name }));
   await openApp(page, { profiles: [...createDemoClass(new Date()), ...moreChildren] });
   await openAdultArea(page);
-  await captureScrolled(page, 'adult-overview', 4);
+  await captureScreen(page, 'adult-overview');
+  await tapRadio(page, 'Nach Muster');
+  await captureScrolled(page, 'adult-overview-by-pattern', 3);
   await tapButton(page, `${LONG_NAME} bearbeiten`);
   await getNameField(page).fill('ben');
   await captureScrolled(page, 'adult-edit-duplicate');

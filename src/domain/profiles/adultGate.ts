@@ -6,7 +6,7 @@ const MIN_FACTOR = 12;
 const MAX_FACTOR = 19;
 const CHOICE_COUNT = 3;
 
-export interface GateQuestion {
+interface GateQuestion {
   factors: [number, number];
   product: number;
   /** Ascending. All end in the same digit, so the last digit gives no clue. */

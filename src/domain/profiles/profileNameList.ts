@@ -1,14 +1,14 @@
 import { MAX_PROFILE_COUNT } from './profile';
 import { cleanName, findNameProblem, getNameKey, type NameProblem } from './profileName';
 
-export type RefusalReason = NameProblem | 'profile_limit';
+type RefusalReason = NameProblem | 'profile_limit';
 
 export interface RefusedName {
   name: string;
   reason: RefusalReason;
 }
 
-export interface CheckedNameList {
+interface CheckedNameList {
   acceptedNames: string[];
   refusedNames: RefusedName[];
 }

@@ -2,7 +2,7 @@ import { formatDigits } from '../numbers/digitString';
 import type { Review } from './review';
 import { formatPercent, formatRatio } from './reviewFormat';
 
-export interface KeyFigure {
+interface KeyFigure {
   value: string;
   label: string;
   /** The base of `value`. */

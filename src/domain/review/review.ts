@@ -47,7 +47,7 @@ interface ReviewCounts {
 }
 
 /** The accumulator of the fold. It is changed in place, since a history has up to 50,000 tasks. */
-export interface ReviewTally {
+interface ReviewTally {
   /** The oldest time that any figure needs; undefined for all time. */
   since: Date | undefined;
   counts: ReviewCounts;

@@ -11,7 +11,7 @@ export const REVIEW_TEXTS = {
   noMissedNumbers: 'Keine Zahl verfehlt.',
   hundredChart: 'Hundertertafel',
   trend: 'Zahlendreher pro Woche',
-  trendNote: 'Dreher von möglichen Aufgaben in den letzten Übungswochen, jeweils ab Montag.',
+  trendNote: 'Dreher von möglichen Aufgaben, je Übungswoche ab Montag.',
   noTrend: 'Noch keine Aufgabe, in der ein Zahlendreher möglich war.',
 } as const;
 

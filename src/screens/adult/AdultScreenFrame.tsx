@@ -7,7 +7,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { colours, sizes, spacing } from '../../theme/theme';
-import { useAdultLayout } from './useAdultLayout';
+import { MAX_TITLE_FONT_SCALE, useAdultLayout } from './useAdultLayout';
 
 interface AdultScreenFrameProps {
   title: string;
@@ -20,9 +20,6 @@ interface AdultScreenFrameProps {
   children: ReactNode;
 }
 
-/** The title does not scroll, so it grows less than the content, as in the system's own bars. */
-const MAX_TITLE_FONT_SCALE = 1.3;
-
 export function AdultScreenFrame({
   title,
   headerAction,
@@ -33,11 +30,12 @@ export function AdultScreenFrame({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { hasTwoColumns } = useAdultLayout();
+  const usesFullWidth = isWide && hasTwoColumns;
   const hasFooter = Boolean(footer);
   return (
     // Android draws edge to edge and does not resize the window, so it needs the padding too.
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-      <Screen isWide={isWide && hasTwoColumns} hasBottomInset={hasFooter}>
+      <Screen isWide={usesFullWidth} hasBottomInset={hasFooter}>
         <View style={styles.header}>
           <IconButton icon="arrow-back" label="Zurück" onPress={() => navigation.goBack()} />
           <Text
@@ -64,7 +62,7 @@ export function AdultScreenFrame({
         >
           {children}
         </ScrollView>
-        {footer}
+        {hasFooter && <View style={usesFullWidth && styles.centredFooter}>{footer}</View>}
       </Screen>
     </KeyboardAvoidingView>
   );
@@ -77,5 +75,6 @@ const styles = StyleSheet.create({
   headerAction: { width: sizes.touchTarget },
   // Reaches into the screen margin, so that it clips no card shadow.
   scrollView: { marginHorizontal: -spacing.lg },
+  centredFooter: { width: '50%', alignSelf: 'center' },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -8,6 +8,7 @@ import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { colours, spacing } from '../../theme/theme';
 import { useAdultLock } from './gate/adultLock';
+import { MAX_TITLE_FONT_SCALE } from './useAdultLayout';
 
 interface ConfirmSheetProps {
   title: string;
@@ -34,19 +35,19 @@ export function ConfirmSheet({
   return (
     <Sheet label={title} onDismiss={onCancel}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <Text role="heading" variant="prompt">
+        <Text role="heading" variant="prompt" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {title}
         </Text>
         <Text colour={colours.textSecondary}>{message}</Text>
-        <DoubleTapGuard>
-          <Button label={confirmLabel} icon={confirmIcon} variant="secondary" onPress={onConfirm} />
-        </DoubleTapGuard>
-        <Button label={cancelLabel} onPress={onCancel} />
       </ScrollView>
+      <DoubleTapGuard>
+        <Button label={confirmLabel} icon={confirmIcon} variant="secondary" onPress={onConfirm} />
+      </DoubleTapGuard>
+      <Button label={cancelLabel} onPress={onCancel} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingVertical: spacing.xs },
+  content: { gap: spacing.sm, paddingVertical: spacing.xs },
 });

@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
   },
   plain: { backgroundColor: colours.inset },
   texts: { flex: 1 },
-  action: { alignItems: 'flex-start', marginBottom: -spacing.sm },
-  actionLabel: { textDecorationLine: 'underline' },
+  action: { alignItems: 'stretch', marginBottom: -spacing.sm },
+  actionLabel: { fontSize: 13, textDecorationLine: 'underline' },
 });

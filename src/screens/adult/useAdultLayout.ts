@@ -7,6 +7,8 @@ interface AdultLayout {
 }
 
 export const MAX_ADULT_FONT_SCALE = 2;
+/** Titles grow less than the content, as in the system's own bars and dialogs. */
+export const MAX_TITLE_FONT_SCALE = 1.3;
 
 // Both in points, divided by the font scale.
 const MIN_TWO_COLUMN_WIDTH = 720;

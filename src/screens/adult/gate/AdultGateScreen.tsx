@@ -49,7 +49,8 @@ export function AdultGateScreen(): ReactElement {
         </Text>
         {isDelayed ? (
           <Text variant="prompt" isCentred style={styles.countdown}>
-            Neue Aufgabe in {remainingSeconds} {remainingSeconds === 1 ? 'Sekunde' : 'Sekunden'}
+            Neue Aufgabe in {remainingSeconds}&nbsp;
+            {remainingSeconds === 1 ? 'Sekunde' : 'Sekunden'}
           </Text>
         ) : (
           <>

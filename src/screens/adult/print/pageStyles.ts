@@ -53,7 +53,7 @@ th, td { padding: 2px 0; font-weight: normal; text-align: left; white-space: now
 .legend { display: flex; flex-wrap: wrap; gap: 0 10px; margin-top: 4px; }
 .legend i { display: inline-block; width: 8px; height: 8px; margin-right: 3px; }
 .note-line { height: 26px; border-bottom: 1px solid ${colours.secondaryEdge}; }
-footer { margin-top: 12px; padding-top: 6px; border-top: 1px solid ${colours.border}; }
+footer { margin-top: 12px; line-height: 12px; }
 ${CELL_RULES.join('\n')}
 </style>`,
 };

@@ -30,7 +30,7 @@ type PrintedProfile = Pick<Profile, 'name' | 'range'>;
 
 /** More hints would not fit on one page; further patterns are only named. */
 const MAX_HINT_COUNT = 3;
-const NOTE_LINE_COUNT = 4;
+const NOTE_LINE_COUNT = 3;
 
 function formatPeriod({ period, now }: Review): string {
   const start = getPeriodStart(period, now);

@@ -21,7 +21,7 @@ import {
 } from '../../../domain/review/reviewTexts';
 import { html, type Html } from './html';
 
-const MAX_TREND_BAR_HEIGHT = 64;
+const MAX_TREND_BAR_HEIGHT = 56;
 
 function renderSection(title: string, content: Html, note?: string): Html {
   return html`<section>

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
+import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Text } from '../../../components/ui/Text';
+import { sortProfiles, type ProfileOrder } from '../../../domain/review/classOrder';
 import { DISCLAIMER } from '../../../domain/review/patternTexts';
 import { useProfileStore } from '../../../hooks/useStores';
 import { spacing } from '../../../theme/theme';
@@ -12,30 +14,32 @@ import { AdultScreenFrame } from '../AdultScreenFrame';
 import { Caption } from '../Caption';
 import { EmptyState } from '../EmptyState';
 import { PendingWritesNotice } from '../PendingWritesNotice';
-import { useAdultLayout } from '../useAdultLayout';
 import { formatChildCount } from './formatChildCount';
 import { ProfileRow } from './ProfileRow';
 
-const NAME_COLLATOR = new Intl.Collator('de', { numeric: true });
+const ORDER_OPTIONS = [
+  { value: 'name', label: 'Nach Namen' },
+  { value: 'pattern', label: 'Nach Muster' },
+] as const;
+/** A family sees its few children at a glance. */
+const MIN_SORTABLE_PROFILE_COUNT = 5;
 
 export function ClassOverviewScreen({
   navigation,
 }: AdultScreenProps<'ClassOverview'>): ReactElement {
   const profiles = useProfileStore((state) => state.profiles);
   const loadAllStats = useProfileStore((state) => state.loadAllStats);
-  const { hasTwoColumns } = useAdultLayout();
+  const statsByProfileId = useProfileStore((state) => state.statsByProfileId);
+  const [order, setOrder] = useState<ProfileOrder>('name');
   const [now] = useState(() => new Date());
   useEffect(() => void loadAllStats(), [loadAllStats]);
 
-  const sortedProfiles = [...profiles].sort((first, second) =>
-    NAME_COLLATOR.compare(first.name, second.name),
-  );
-  const isGrid = hasTwoColumns && profiles.length > 1;
+  const sortedProfiles = sortProfiles(profiles, statsByProfileId, order);
 
   return (
     <AdultScreenFrame
       title="Erwachsene"
-      isWide={isGrid}
+      isWide
       headerAction={
         <IconButton
           icon="information-circle-outline"
@@ -65,16 +69,23 @@ export function ClassOverviewScreen({
             </Text>
             <Caption>Tippen Sie auf ein Kind für Rückblick und Einstellungen.</Caption>
           </View>
-          <View style={styles.grid}>
+          {profiles.length >= MIN_SORTABLE_PROFILE_COUNT && (
+            <SegmentedControl
+              label="Sortierung"
+              options={ORDER_OPTIONS}
+              selectedValue={order}
+              onChange={setOrder}
+            />
+          )}
+          <View style={styles.rows}>
             {sortedProfiles.map((profile) => (
-              <View key={profile.id} style={[styles.cell, isGrid && styles.halfCell]}>
-                <ProfileRow
-                  profile={profile}
-                  now={now}
-                  onOpen={() => navigation.navigate('Profile', { profileId: profile.id })}
-                  onEdit={() => navigation.navigate('EditProfile', { profileId: profile.id })}
-                />
-              </View>
+              <ProfileRow
+                key={profile.id}
+                profile={profile}
+                now={now}
+                onOpen={() => navigation.navigate('Profile', { profileId: profile.id })}
+                onEdit={() => navigation.navigate('EditProfile', { profileId: profile.id })}
+              />
             ))}
           </View>
           <Caption isCentred>{DISCLAIMER}</Caption>
@@ -84,11 +95,7 @@ export function ClassOverviewScreen({
   );
 }
 
-const CELL_PADDING = spacing.md / 2;
-
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: spacing.xs },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  cell: { width: '100%', padding: CELL_PADDING },
-  halfCell: { width: '50%' },
+  rows: { gap: spacing.sm },
 });

@@ -13,13 +13,14 @@ import { assessTotals } from '../../../domain/review/assessment';
 import { getAssessmentTitle } from '../../../domain/review/patternTexts';
 import {
   formatPercent,
+  formatRatio,
   formatRelativeDate,
-  formatTaskRatio,
 } from '../../../domain/review/reviewFormat';
 import { useProfileStore } from '../../../hooks/useStores';
 import { sizes, spacing } from '../../../theme/theme';
 import { Caption } from '../Caption';
 import { RatioBar } from '../RatioBar';
+import { useAdultLayout } from '../useAdultLayout';
 
 interface ProfileRowProps {
   profile: Profile;
@@ -37,6 +38,7 @@ function describeLastPractice(lastPracticeAt: string | null, now: Date): string 
 /** One child in the class overview, from the stored totals alone. */
 export function ProfileRow({ profile, now, onOpen, onEdit }: ProfileRowProps): ReactElement {
   const stats = useProfileStore((state) => state.statsByProfileId[profile.id]);
+  const { hasTwoColumns, isTextLarge } = useAdultLayout();
   const activity = stats ? describeLastPractice(stats.lastPracticeAt, now) : 'wird geladen';
   const subtitle = `bis ${RANGE_LABELS[profile.range]} · ${activity}`;
 
@@ -51,27 +53,29 @@ export function ProfileRow({ profile, now, onOpen, onEdit }: ProfileRowProps): R
       <PressableSurface
         aria-label={[profile.name, subtitle, result, finding].filter(Boolean).join(', ')}
         variant="flat"
-        style={styles.content}
+        style={[styles.content, hasTwoColumns && styles.tableRow]}
         onPress={onOpen}
       >
-        <View style={styles.identity}>
-          <Avatar name={profile.name} colour={profile.colour} size={44} />
-          <View style={styles.texts}>
+        <View style={[styles.identity, hasTwoColumns ? styles.cell : styles.besideEditButton]}>
+          {!isTextLarge && <Avatar name={profile.name} colour={profile.colour} size={44} />}
+          <View style={styles.cell}>
             <Text variant="heading">{profile.name}</Text>
             <Caption>{subtitle}</Caption>
           </View>
         </View>
-        {totals && result && (
-          <RatioBar label={result} ratio={totals.correct} value={formatTaskRatio(totals.correct)} />
-        )}
-        {finding && (
-          <View style={styles.finding}>
-            <Chip
-              label={finding}
-              icon={hasPattern ? 'bulb-outline' : undefined}
-              tone={hasPattern ? 'reward' : 'plain'}
-            />
-          </View>
+        {totals && result && finding && (
+          <>
+            <View style={hasTwoColumns && styles.resultCell}>
+              <RatioBar label={result} ratio={totals.correct} value={formatRatio(totals.correct)} />
+            </View>
+            <View style={[styles.finding, hasTwoColumns && styles.findingCell]}>
+              <Chip
+                label={finding}
+                icon={hasPattern ? 'bulb-outline' : undefined}
+                tone={hasPattern ? 'reward' : 'plain'}
+              />
+            </View>
+          </>
         )}
       </PressableSurface>
       <IconButton
@@ -86,23 +90,25 @@ export function ProfileRow({ profile, now, onOpen, onEdit }: ProfileRowProps): R
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: 0 },
+  card: { padding: 0 },
   content: {
-    flexGrow: 1,
     alignItems: 'stretch',
-    justifyContent: 'flex-start',
     gap: 10,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  identity: {
+  tableRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingRight: sizes.touchTarget - spacing.lg,
+    gap: spacing.xl,
+    paddingRight: sizes.touchTarget + spacing.sm,
   },
-  texts: { flex: 1 },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  besideEditButton: { paddingRight: sizes.touchTarget - spacing.lg },
+  cell: { flex: 1 },
+  resultCell: { width: '28%' },
   finding: { flexDirection: 'row' },
+  findingCell: { width: '30%' },
   // A sibling of the row's button, since screen readers do not reach a nested button.
-  editButton: { position: 'absolute', top: spacing.sm, right: spacing.xs },
+  editButton: { position: 'absolute', top: 10, right: spacing.xs },
 });

@@ -37,6 +37,16 @@ describe('class overview', () => {
     expect(names).toEqual(['ben', 'Ömer', 'Zoe']);
   });
 
+  test('the order by pattern puts children who need the same help together', async () => {
+    await renderApp({ profiles: createDemoClass(new Date()) });
+    await openAdultArea();
+    await pressControl('Nach Muster', 'radio');
+    const names = screen
+      .getAllByText(/^(Ben|Emil|Jonas|Lina|Mia)$/)
+      .map((text) => text.props.children);
+    expect(names).toEqual(['Mia', 'Ben', 'Lina', 'Jonas', 'Emil']);
+  });
+
   test('a notice shows until a failed write is repeated', async () => {
     const keyValueStore = createMemoryStore();
     await openOverview([], keyValueStore);

@@ -10,14 +10,14 @@ import { Caption } from '../Caption';
 import { useAdultLayout } from '../useAdultLayout';
 
 export function KeyFigures({ review }: { review: Review }): ReactElement {
-  const { isTextLarge } = useAdultLayout();
+  const { hasTwoColumns, isTextLarge } = useAdultLayout();
   return (
     <View style={[styles.figures, !isTextLarge && styles.row]}>
       {listKeyFigures(review).map(({ value, label, detail }) => (
         <Card key={label} accessible style={[styles.card, !isTextLarge && styles.column]}>
-          <Text variant="prompt">{value}</Text>
-          <Text variant="smallLabel">{label}</Text>
-          <Caption style={styles.detail}>{detail}</Caption>
+          <Text variant={hasTwoColumns ? 'title' : 'prompt'}>{value}</Text>
+          <Text variant={hasTwoColumns ? 'label' : 'smallLabel'}>{label}</Text>
+          <Caption style={!hasTwoColumns && styles.smallDetail}>{detail}</Caption>
         </Card>
       ))}
     </View>
@@ -27,7 +27,7 @@ export function KeyFigures({ review }: { review: Review }): ReactElement {
 const styles = StyleSheet.create({
   figures: { gap: spacing.sm },
   row: { flexDirection: 'row' },
-  card: { gap: 0, paddingRight: spacing.xs, borderRadius: radii.tile },
+  card: { alignItems: 'center', gap: 0, paddingHorizontal: spacing.xs, borderRadius: radii.tile },
   column: { flex: 1 },
-  detail: { fontSize: 11, lineHeight: 16 },
+  smallDetail: { fontSize: 11, lineHeight: 16 },
 });

@@ -60,7 +60,7 @@ export function TrendCard({ weeks }: { weeks: readonly TrendWeek[] }): ReactElem
                 style={[styles.bar, { height: getShare(week.reversals) * barHeightPerShare }]}
               />
               <View style={styles.axis}>
-                <Text variant="smallLabel" style={styles.chartText} {...CHART_TEXT_PROPS}>
+                <Text variant="caption" style={styles.chartText} {...CHART_TEXT_PROPS}>
                   {formatWeekStart(week.startMs)}
                 </Text>
                 <Caption style={styles.chartText} {...CHART_TEXT_PROPS}>

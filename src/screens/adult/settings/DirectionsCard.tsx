@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DirectionRow } from '../../../components/DirectionRow';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { DIRECTIONS, type Direction } from '../../../domain/practice/direction';
 import { useMicrophoneStatus } from '../../../hooks/useMicrophoneStatus';
+import { spacing } from '../../../theme/theme';
 import { Caption } from '../Caption';
 import { Notice } from '../Notice';
 import { SectionCard } from '../SectionCard';
+import { useAdultLayout } from '../useAdultLayout';
 import type { SettingProps } from './settingProps';
 
 export function DirectionsCard({ profile, onChange }: SettingProps): ReactElement {
   const { directions, mixDirections } = profile;
+  const { isTextLarge } = useAdultLayout();
   const isReadAloudSkipped =
     useMicrophoneStatus(profile) !== 'usable' && directions.includes('read_aloud');
   const onlyDirection = directions.length === 1 ? directions[0] : undefined;
@@ -31,13 +34,14 @@ export function DirectionsCard({ profile, onChange }: SettingProps): ReactElemen
 
   return (
     <SectionCard title="Übungen">
-      <View>
+      <View style={styles.directions}>
         {DIRECTIONS.map((direction) => (
           <DirectionRow
             key={direction}
             direction={direction}
             isChecked={directions.includes(direction)}
             isDisabled={direction === onlyDirection}
+            hasPictogram={!isTextLarge}
             detail={getDetail(direction)}
             onChange={(isChecked) => changeDirection(direction, isChecked)}
           />
@@ -63,3 +67,7 @@ export function DirectionsCard({ profile, onChange }: SettingProps): ReactElemen
     </SectionCard>
   );
 }
+
+const styles = StyleSheet.create({
+  directions: { gap: spacing.xs },
+});
