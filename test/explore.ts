@@ -15,7 +15,7 @@ type GestureCallbacks = Partial<
 
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
-export const TABLET = { width: 1180, height: 820 };
+const TABLET = { width: 1180, height: 820 };
 
 /** In board coordinates. */
 export const ON_BOARD = { x: 150, y: 100 };

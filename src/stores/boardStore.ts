@@ -16,6 +16,7 @@ import {
   addPiece,
   areCountsEqual,
   bundlePieces,
+  hasLoosePieces,
   removePiece,
   splitPiece,
   type MaterialCounts,
@@ -27,6 +28,8 @@ export interface BoardState {
   /** Changes at once; `scene` follows a bundling step by step. */
   counts: MaterialCounts;
   scene: BoardScene;
+  /** Whether "Bündeln", not an added piece, started the latest bundling. */
+  isBundlingRequested: boolean;
   showCounts: (counts: MaterialCounts) => void;
   advance: () => void;
   add: (placeValue: PlaceValue, origin: Rect, maxValue: number) => boolean;
@@ -41,6 +44,11 @@ export function isBundling({ scene, counts }: BoardState): boolean {
   return !areCountsEqual(countScenePieces(scene), counts);
 }
 
+/** The button stays until its pieces have joined, or a double tap would hit the supply below it. */
+export function hasBundleButton({ counts, scene, isBundlingRequested }: BoardState): boolean {
+  return hasLoosePieces(counts) || (isBundlingRequested && scene.merge !== null);
+}
+
 /**
  * The pieces of one board. Gestures end in any order and between renders, so they act on this
  * store and name their piece by id, never on the props of the render that they started in.
@@ -49,6 +57,7 @@ export function createBoardStore(initialCounts: MaterialCounts): BoardStore {
   return createStore<BoardState>((set, get) => ({
     counts: initialCounts,
     scene: createScene(initialCounts),
+    isBundlingRequested: false,
 
     showCounts: (counts) => {
       if (!areCountsEqual(counts, get().counts)) {
@@ -61,7 +70,8 @@ export function createBoardStore(initialCounts: MaterialCounts): BoardStore {
     add: (placeValue, origin, maxValue) => {
       const counts = addPiece(get().counts, placeValue, maxValue);
       if (!counts) return false;
-      set({ counts, scene: addScenePieces(get().scene, placeValue, [{ kind: 'slide', origin }]) });
+      const scene = addScenePieces(get().scene, placeValue, [{ kind: 'slide', origin }]);
+      set({ counts, scene, isBundlingRequested: false });
       return true;
     },
 
@@ -86,8 +96,9 @@ export function createBoardStore(initialCounts: MaterialCounts): BoardStore {
     },
 
     bundle: () => {
+      if (!hasLoosePieces(get().counts)) return;
       const counts = bundlePieces(get().counts);
-      set({ counts, scene: advanceScene(get().scene, counts) });
+      set({ counts, scene: advanceScene(get().scene, counts), isBundlingRequested: true });
     },
   }));
 }

@@ -14,12 +14,12 @@ import { getPieceSize } from '../../domain/material/pieceGeometry';
 import {
   createMaterialCounts,
   getMaterialValue,
-  hasLoosePieces,
   type MaterialCounts,
 } from '../../domain/numbers/material';
 import type { PlaceValue } from '../../domain/numbers/placeValue';
 import { useElementSize } from '../../hooks/useElementSize';
 import { useGestureHint } from '../../hooks/useGestureHint';
+import { hasBundleButton } from '../../stores/boardStore';
 import { playSnapHaptic } from '../ui/haptics';
 import { IconButton } from '../ui/IconButton';
 import { BoardColumn } from './BoardColumn';
@@ -40,6 +40,8 @@ interface MaterialBoardProps {
   showsCounts: boolean;
   /** Shows the long-press to a child who has never split a piece. */
   hasSplitHint?: boolean;
+  /** False gives the columns the whole height, for a board that is only looked at. */
+  hasSupply?: boolean;
   isDisabled?: boolean;
   onChange: (counts: MaterialCounts) => void;
   onLimit?: (limit: BoardLimit) => void;
@@ -55,6 +57,7 @@ export function MaterialBoard({
   isColoured,
   showsCounts,
   hasSplitHint = false,
+  hasSupply = true,
   isDisabled = false,
   onChange,
   onLimit,
@@ -62,13 +65,17 @@ export function MaterialBoard({
   const { width, height, onLayout } = useElementSize();
   const store = useBoard(counts, onChange);
   const scene = useStore(store, (state) => state.scene);
+  const canBundle = useStore(store, hasBundleButton);
   const dragHint = useGestureHint('drag');
   const splitHint = useGestureHint('long_press');
 
   const value = getMaterialValue(counts);
-  const canBundle = hasLoosePieces(counts);
+
   const supply = layOutSupply({ width, height }, supplyPlaceValues, canBundle);
-  const layout = layOutColumns(supply.dropRect, countScenePieces(scene));
+  const layout = layOutColumns(
+    hasSupply ? supply.dropRect : { width, height },
+    countScenePieces(scene),
+  );
   const pieces = positionPieces(scene, layout);
 
   function refuse(limit: BoardLimit): void {
@@ -92,7 +99,10 @@ export function MaterialBoard({
   }
 
   // A first plate or block shrinks the whole board, so it is dragged at a smaller scale.
-  const cappedUnitSize = Math.min(layout.unitSize, MAX_DRAGGED_UNIT_SIZE);
+  const cappedScale = {
+    ...layout.scale,
+    unitSize: Math.min(layout.scale.unitSize, MAX_DRAGGED_UNIT_SIZE),
+  };
   const cubeTile = supply.tiles.at(-1);
   const cubeColumn = layout.columns.at(-1);
   const splittablePiece = pieces.findLast((piece) => piece.placeValue > 0);
@@ -109,7 +119,7 @@ export function MaterialBoard({
           rect={rect}
           dropRect={supply.dropRect}
           pieces={pieces.filter((piece) => piece.placeValue === placeValue)}
-          pieceSize={getPieceSize(placeValue, layout.unitSize)}
+          pieceSize={getPieceSize(placeValue, layout.scale)}
           isColoured={isColoured}
           headerVariant={chooseHeaderVariant(layout.columns)}
           showsCount={showsCounts}
@@ -118,34 +128,37 @@ export function MaterialBoard({
           onSplit={splitPiece}
         />
       ))}
-      {supply.tiles.map(({ placeValue, rect }) => (
-        <SupplyTile
-          key={placeValue}
-          placeValue={placeValue}
-          rect={rect}
-          dropRect={supply.dropRect}
-          pieceSize={getPieceSize(placeValue, placeValue > 1 ? cappedUnitSize : layout.unitSize)}
-          isWithinRange={value + 10 ** placeValue <= maxValue}
-          isColoured={isColoured}
-          isDisabled={isDisabled}
-          onTap={addPiece}
-          onDrop={dropPiece}
-        />
-      ))}
-      {canBundle && (
+      {hasSupply &&
+        supply.tiles.map(({ placeValue, rect }) => (
+          <SupplyTile
+            key={placeValue}
+            placeValue={placeValue}
+            rect={rect}
+            dropRect={supply.dropRect}
+            pieceSize={getPieceSize(placeValue, placeValue > 1 ? cappedScale : layout.scale)}
+            isWithinRange={value + 10 ** placeValue <= maxValue}
+            isColoured={isColoured}
+            isDisabled={isDisabled}
+            onTap={addPiece}
+            onDrop={dropPiece}
+          />
+        ))}
+      {hasSupply && canBundle && (
         <BundleButton
           rect={supply.bundleRect}
           isDisabled={isDisabled}
           onPress={() => store.getState().bundle()}
         />
       )}
-      <IconButton
-        icon="trash-outline"
-        label="Alles wegräumen"
-        isDisabled={isDisabled || value === 0}
-        style={createRectStyle(supply.clearRect)}
-        onPress={() => store.getState().showCounts(createMaterialCounts(0))}
-      />
+      {hasSupply && (
+        <IconButton
+          icon="trash-outline"
+          label="Alles wegräumen"
+          isDisabled={isDisabled || value === 0}
+          style={createRectStyle(supply.clearRect)}
+          onPress={() => store.getState().showCounts(createMaterialCounts(0))}
+        />
+      )}
       {dragHint.isVisible && !isDisabled && value === 0 && cubeTile && cubeColumn && (
         <BoardHint points={[getCentre(cubeTile.rect), getCentre(cubeColumn.rect)]} />
       )}

@@ -46,7 +46,7 @@ export function MovingPiece({
   const originCentre = getCentre(origin);
   const centreX = useSharedValue(originCentre.x);
   const centreY = useSharedValue(originCentre.y);
-  const shownWidth = useSharedValue(origin.width);
+  const shownHeight = useSharedValue(origin.height);
   const opacity = useSharedValue(entrance.kind === 'appear' || entrance.kind === 'bundle' ? 0 : 1);
 
   const partIndex = mergeIndex ?? (entrance.kind === 'split' ? entrance.partIndex : null);
@@ -60,8 +60,8 @@ export function MovingPiece({
           );
     centreX.set(moveTo(x + width / 2));
     centreY.set(moveTo(y + height / 2));
-    shownWidth.set(moveTo(width));
-  }, [x, y, width, height, partIndex, centreX, centreY, shownWidth]);
+    shownHeight.set(moveTo(height));
+  }, [x, y, width, height, partIndex, centreX, centreY, shownHeight]);
 
   const isMerging = mergeIndex !== null;
   // A bundled piece takes over from its ten parts once they have arrived.
@@ -78,7 +78,7 @@ export function MovingPiece({
     transform: [
       { translateX: centreX.get() - width / 2 },
       { translateY: centreY.get() - height / 2 },
-      { scale: (shownWidth.get() / width) * (heldId.get() === id ? HELD_SCALE : 1) },
+      { scale: (shownHeight.get() / height) * (heldId.get() === id ? HELD_SCALE : 1) },
     ],
   }));
 

@@ -28,7 +28,7 @@ export function Piece({ placeValue, width, height, isColoured }: PieceProps): Re
   if (kind === 'card') {
     const label = formatDigits(10 ** placeValue);
     const fontSize = Math.min(
-      height * 0.6,
+      height * 0.68,
       width / (label.length * SCHOOL_FONT_METRICS.digitWidth),
     );
     const cardStyle = {

@@ -29,7 +29,7 @@ interface SupplyTileProps {
 }
 
 /** The cube edge of each symbol; true proportions would make the cube a dot. */
-const SYMBOL_UNIT_SIZES = { cube: 16, rod: 9, plate: 3.4, block: 2.8, card: 5.5 };
+const SYMBOL_UNIT_SIZES = { cube: 16, rod: 9, plate: 3.4, block: 2.8, card: 6.6 };
 const MIN_WIDTH_FOR_PLUS = 100;
 const PLUS_SIZE = 16;
 
@@ -50,7 +50,10 @@ export function SupplyTile({
   const maxSymbolWidth = rect.width - spacing.md - (hasPlus ? PLUS_SIZE + spacing.sm : 0);
   // The rod lies on its side.
   const isRotated = kind === 'rod';
-  const fullSize = getPieceSize(placeValue, SYMBOL_UNIT_SIZES[kind]);
+  const fullSize = getPieceSize(placeValue, {
+    unitSize: SYMBOL_UNIT_SIZES[kind],
+    isProportional: true,
+  });
   const fullWidth = isRotated ? fullSize.height : fullSize.width;
   const scale = Math.min(1, maxSymbolWidth / fullWidth);
   const symbolSize = { width: fullSize.width * scale, height: fullSize.height * scale };

@@ -1,6 +1,6 @@
 import type { PlaceValue } from '../numbers/placeValue';
 import type { Point, Size } from './geometry';
-import { getPieceKind, getPieceSize, scaleLength } from './pieceGeometry';
+import { getPieceKind, getPieceSize, type PieceScale } from './pieceGeometry';
 
 /** Pieces in lines of `lineLength`, with a gap after every five pieces of a line. */
 interface Pattern {
@@ -20,8 +20,9 @@ export interface Arrangement extends Size {
 
 const GROUP_SIZE = 5;
 const CARD_MARGIN_RATIO = 0.2;
-const LEGIBLE_GAP = 1.5;
-const LEGIBLE_FAN_STEP = 4;
+// In cube edges.
+const PIECE_GAP = 0.3;
+const FAN_STEP = 1.2;
 
 function createRows(lineLength: number, piece: Size, gap: number): Pattern {
   return {
@@ -49,7 +50,7 @@ function createFan(lineLength: number, piece: Size, pieceStep: Point): Pattern {
     lineLength,
     pieceStep,
     groupGap: pieceStep,
-    lineStep: { x: fanWidth + LEGIBLE_FAN_STEP, y: 0 },
+    lineStep: { x: fanWidth + piece.width / 10, y: 0 },
     isFan: true,
   };
 }
@@ -80,9 +81,9 @@ function listCardStacks(card: Size, gap: number): Pattern[] {
   ];
 }
 
-function listPatterns(placeValue: PlaceValue, count: number, unitSize: number): Pattern[] {
-  const piece = getPieceSize(placeValue, unitSize);
-  const gap = scaleLength(unitSize, 0.3, LEGIBLE_GAP);
+function listPatterns(placeValue: PlaceValue, count: number, scale: PieceScale): Pattern[] {
+  const piece = getPieceSize(placeValue, scale);
+  const gap = PIECE_GAP * scale.unitSize;
   const kind = getPieceKind(placeValue);
   if (kind === 'cube') {
     const tens = {
@@ -95,13 +96,14 @@ function listPatterns(placeValue: PlaceValue, count: number, unitSize: number): 
   if (kind === 'rod') {
     return [30, 15, 10, GROUP_SIZE].map((lineLength) => createRows(lineLength, piece, gap));
   }
-  const columns = [GROUP_SIZE, 10].map((lineLength) => createColumns(lineLength, piece, gap));
+  const columns = [GROUP_SIZE, 10, 15].map((lineLength) => createColumns(lineLength, piece, gap));
   if (kind === 'card') return [...columns, ...listCardStacks(piece, gap)];
-  const fans = listFans(piece, scaleLength(unitSize, 1.2, LEGIBLE_FAN_STEP));
+
   // Shorter rows would hide the structure of five.
   const rowLengths = count > GROUP_SIZE ? [GROUP_SIZE] : [GROUP_SIZE, 3, 2];
   const rows = rowLengths.map((lineLength) => createRows(lineLength, piece, 2 * gap));
-  return [...rows, ...columns, ...fans];
+  if (!scale.isProportional) return [...columns, ...rows];
+  return [...rows, ...columns, ...listFans(piece, FAN_STEP * scale.unitSize)];
 }
 
 /** The top left corner of the piece at `index`, relative to that of the arrangement. */
@@ -121,10 +123,10 @@ export function getPieceOffset(pattern: Pattern, index: number): Point {
 export function listArrangements(
   placeValue: PlaceValue,
   count: number,
-  unitSize: number,
+  scale: PieceScale,
 ): Arrangement[] {
-  const piece = getPieceSize(placeValue, unitSize);
-  return listPatterns(placeValue, count, unitSize).map((pattern) => {
+  const piece = getPieceSize(placeValue, scale);
+  return listPatterns(placeValue, count, scale).map((pattern) => {
     if (count === 0) return { pattern, width: 0, height: 0 };
     const endOfFirstLine = getPieceOffset(pattern, Math.min(count, pattern.lineLength) - 1);
     const lastPiece = getPieceOffset(pattern, count - 1);

@@ -59,7 +59,10 @@ describe('layOutColumns', () => {
   });
 
   test('cubes, rods and plates keep true proportions', () => {
-    const { unitSize, columns } = layOutColumns(SMALL_BOARD, createMaterialCounts(111));
+    const {
+      scale: { unitSize },
+      columns,
+    } = layOutColumns(SMALL_BOARD, createMaterialCounts(111));
 
     expect(columns.map(({ pieceRects }) => pieceRects[0])).toMatchObject([
       { width: 10 * unitSize, height: 10 * unitSize },
@@ -88,14 +91,17 @@ describe('layOutColumns', () => {
     expect(hasOverlap(listPlates(800))).toBe(false);
   });
 
-  test('9 999 has cubes of at least 5 points on a 320-point phone', () => {
-    expect(layOutColumns(SMALL_BOARD, createMaterialCounts(9999)).unitSize).toBeGreaterThan(5);
+  test.each([9999, 727_727])('%i has separate, countable pieces on a 320-point phone', (value) => {
+    const { scale, columns } = layOutColumns(SMALL_BOARD, createMaterialCounts(value));
+
+    expect(scale.unitSize).toBeGreaterThan(6);
+    expect(hasOverlap(columns.flatMap(({ pieceRects }) => pieceRects))).toBe(false);
   });
 
   test('29 loose cubes are separate and at least 12 points on a 320-point phone', () => {
     const layout = layOutColumns(SMALL_BOARD, { ...createMaterialCounts(70), 0: 29 });
 
-    expect(layout.unitSize).toBeGreaterThan(12);
+    expect(layout.scale.unitSize).toBeGreaterThan(12);
     expect(hasOverlap(layout.columns.flatMap(({ pieceRects }) => pieceRects))).toBe(false);
   });
 });

@@ -2,7 +2,7 @@ import type { MaterialCounts } from '../numbers/material';
 import { listPlaceValues, PLACE_VALUES, type PlaceValue } from '../numbers/placeValue';
 import { HEADER_HEIGHTS } from './columnHeader';
 import type { Rect, Size } from './geometry';
-import { layOutMaterial, type MaterialLayout } from './materialLayout';
+import { getColumnPadding, layOutMaterial, type MaterialLayout } from './materialLayout';
 
 export interface SupplyLayout {
   /** The area of the columns; a piece dropped outside it is off the board. */
@@ -20,8 +20,6 @@ const TILE_GAP = 5;
 const MAX_UNIT_SIZE = 26;
 /** Up to three columns stay wide enough for "4 Zehner"; more need the room for their pieces. */
 const NAMED_COLUMN_WIDTH = 76;
-const MAX_PADDING = 14;
-const PADDING_RATIO = 0.06;
 
 function layOutTiles(placeValues: readonly PlaceValue[], rowRect: Rect): SupplyLayout['tiles'] {
   const width = (rowRect.width + TILE_GAP) / placeValues.length - TILE_GAP;
@@ -74,8 +72,7 @@ export function layOutSupply(
 export function layOutColumns(size: Size, counts: MaterialCounts): MaterialLayout {
   const highestPlaceValue = Math.max(1, ...PLACE_VALUES.filter((index) => counts[index] > 0));
   const columnCount = highestPlaceValue + 1;
-  const columnEdge = Math.min(size.width / columnCount, size.height);
-  const padding = Math.min(columnEdge * PADDING_RATIO, MAX_PADDING);
+  const padding = getColumnPadding(size, columnCount);
   return layOutMaterial({
     counts,
     placeValues: listPlaceValues(columnCount),
@@ -83,7 +80,7 @@ export function layOutColumns(size: Size, counts: MaterialCounts): MaterialLayou
     headerHeight: HEADER_HEIGHTS.name - padding / 2,
     padding,
     minColumnWidth: columnCount <= 3 ? NAMED_COLUMN_WIDTH : MIN_TILE_SIZE,
-    maxUnitSize: MAX_UNIT_SIZE,
+    maxScale: { unitSize: MAX_UNIT_SIZE, isProportional: true },
     isStretched: true,
   });
 }

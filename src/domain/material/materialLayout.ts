@@ -1,8 +1,8 @@
-import { BUNDLE_SIZE, type MaterialCounts } from '../numbers/material';
+import type { MaterialCounts } from '../numbers/material';
 import type { PlaceValue } from '../numbers/placeValue';
 import { getPieceOffset, listArrangements, type Arrangement } from './arrangement';
 import { createCentredRect, type Rect, type Size } from './geometry';
-import { getPieceSize } from './pieceGeometry';
+import { getPieceSize, type PieceScale } from './pieceGeometry';
 
 export interface LayoutOptions {
   counts: MaterialCounts;
@@ -12,7 +12,8 @@ export interface LayoutOptions {
   headerHeight: number;
   padding: number;
   minColumnWidth: number;
-  maxUnitSize: number;
+  /** The largest scale. A proportional one falls back to symbols where the room is too small. */
+  maxScale: PieceScale;
   /** Whether the columns fill the width or stand together in the centre. */
   isStretched: boolean;
 }
@@ -24,7 +25,7 @@ export interface ColumnLayout {
 }
 
 export interface MaterialLayout {
-  unitSize: number;
+  scale: PieceScale;
   columns: ColumnLayout[];
 }
 
@@ -34,6 +35,8 @@ const COLUMN_GAP = 4;
 const MIN_UNIT_SIZE = 0.5;
 /** Pieces overlap only where separate ones would have a smaller cube edge than this. */
 const LEGIBLE_UNIT_SIZE = 7;
+const COUNTABLE_UNIT_SIZE = { separate: 4, fanned: 6.5 };
+const MAX_SYMBOL_SCALE = { unitSize: 16, isProportional: false };
 /** A fan or a second row has to enlarge the pieces by this factor. */
 const MIN_GAIN = 1.2;
 /** The shares of the width, which keep the borders still while pieces come and go. */
@@ -41,6 +44,14 @@ const COLUMN_WEIGHTS = [1, 1.5, 2, 2, 1.2, 1.2, 1.2] as const;
 /** Where `minColumnWidth` is too much, a column keeps this share of the mean width. */
 const MIN_WIDTH_SHARE = 0.8;
 const BISECTION_STEP_COUNT = 8;
+const PADDING_RATIO = 0.06;
+const MAX_PADDING = 14;
+
+/** Less where columns are small, since their pieces need the room. */
+export function getColumnPadding(size: Size, columnCount: number): number {
+  const columnEdge = Math.min(size.width / columnCount, size.height);
+  return Math.min(columnEdge * PADDING_RATIO, MAX_PADDING);
+}
 
 /** The largest value that `isAccepted`, or `minimum` if there is none. */
 function findLargest(
@@ -70,15 +81,14 @@ function getContentHeight(options: LayoutOptions, rowCount: number): number {
   return getRowHeight(options, rowCount) - options.headerHeight - 2 * options.padding;
 }
 
-interface Fit {
+interface Fit extends PieceScale {
   rows: readonly Row[];
-  unitSize: number;
   allowsFans: boolean;
 }
 
 function listFitting(options: LayoutOptions, fit: Fit, placeValue: PlaceValue): Arrangement[] {
   const maxHeight = getContentHeight(options, fit.rows.length);
-  return listArrangements(placeValue, options.counts[placeValue], fit.unitSize).filter(
+  return listArrangements(placeValue, options.counts[placeValue], fit).filter(
     ({ height, pattern }) => height <= maxHeight && (fit.allowsFans || !pattern.isFan),
   );
 }
@@ -96,16 +106,17 @@ function listMinWidths(options: LayoutOptions, fit: Fit, row: Row): number[] {
 }
 
 function fitRows(options: LayoutOptions, rows: readonly Row[], allowsFans: boolean): Fit {
+  const { isProportional } = options.maxScale;
   // Room for a rod is always kept, so that the cubes stay the same when the first rod forms.
-  const rodUnitSize = getContentHeight(options, rows.length) / (BUNDLE_SIZE + 0.5);
-  const maxUnitSize = Math.max(Math.min(options.maxUnitSize, rodUnitSize), MIN_UNIT_SIZE);
-  const unitSize = findLargest(MIN_UNIT_SIZE, maxUnitSize, (candidateSize) =>
-    rows.every((row) => {
-      const widths = listMinWidths(options, { rows, unitSize: candidateSize, allowsFans }, row);
-      return sumWidths(widths) <= options.size.width;
-    }),
-  );
-  return { rows, unitSize, allowsFans };
+  const rodLength = getPieceSize(1, { unitSize: 1, isProportional }).height;
+  const rodUnitSize = getContentHeight(options, rows.length) / (rodLength + 0.5);
+  const maxUnitSize = Math.max(Math.min(options.maxScale.unitSize, rodUnitSize), MIN_UNIT_SIZE);
+  const createFit = (unitSize: number): Fit => ({ rows, unitSize, isProportional, allowsFans });
+  const isFitting = (unitSize: number): boolean =>
+    rows.every(
+      (row) => sumWidths(listMinWidths(options, createFit(unitSize), row)) <= options.size.width,
+    );
+  return createFit(findLargest(MIN_UNIT_SIZE, maxUnitSize, isFitting));
 }
 
 function fitPieces(options: LayoutOptions, rows: readonly Row[]): Fit {
@@ -116,14 +127,26 @@ function fitPieces(options: LayoutOptions, rows: readonly Row[]): Fit {
 }
 
 /** One row, or two that break at the thousands gap. */
-function chooseFit(options: LayoutOptions): Fit {
+function chooseRows(options: LayoutOptions): Fit {
   const { placeValues } = options;
   const singleRowFit = fitPieces(options, [placeValues]);
   const upperRow = placeValues.filter((placeValue) => placeValue >= 3);
   const lowerRow = placeValues.filter((placeValue) => placeValue < 3);
   if (upperRow.length < 2 || lowerRow.length === 0) return singleRowFit;
   const doubleRowFit = fitPieces(options, [upperRow, lowerRow]);
-  return doubleRowFit.unitSize > singleRowFit.unitSize * MIN_GAIN ? doubleRowFit : singleRowFit;
+  const isCrowded =
+    options.size.width < placeValues.length * options.minColumnWidth * MIN_WIDTH_SHARE;
+  const isLarger = doubleRowFit.unitSize > singleRowFit.unitSize * MIN_GAIN;
+  return isCrowded || isLarger ? doubleRowFit : singleRowFit;
+}
+
+/** True proportions, unless they leave the pieces too small to count. */
+function chooseFit(options: LayoutOptions): Fit {
+  const fit = chooseRows(options);
+  const countableSize = fit.allowsFans ? COUNTABLE_UNIT_SIZE.fanned : COUNTABLE_UNIT_SIZE.separate;
+  if (!fit.isProportional || fit.unitSize >= Math.min(countableSize, options.maxScale.unitSize))
+    return fit;
+  return chooseRows({ ...options, maxScale: MAX_SYMBOL_SCALE });
 }
 
 function stretchWidths(row: Row, minWidths: readonly number[], totalWidth: number): number[] {
@@ -163,7 +186,7 @@ function layOutRow(options: LayoutOptions, fit: Fit, row: Row, rowIndex: number)
     const width = widths[index] ?? 0;
     const centre = { x: x + width / 2, y: y + (height + headerHeight) / 2 };
     const origin = createCentredRect(centre, arrangement);
-    const pieceSize = getPieceSize(placeValue, fit.unitSize);
+    const pieceSize = getPieceSize(placeValue, fit);
     const pieceRects = Array.from({ length: counts[placeValue] }, (_, pieceIndex) => {
       const offset = getPieceOffset(arrangement.pattern, pieceIndex);
       return { x: origin.x + offset.x, y: origin.y + offset.y, ...pieceSize };
@@ -172,11 +195,11 @@ function layOutRow(options: LayoutOptions, fit: Fit, row: Row, rowIndex: number)
   });
 }
 
-/** Positions every piece, in true proportions and as large as `options.size` allows. */
+/** Positions every piece, as large as `options.size` allows. */
 export function layOutMaterial(options: LayoutOptions): MaterialLayout {
   const fit = chooseFit(options);
   return {
-    unitSize: fit.unitSize,
+    scale: { unitSize: fit.unitSize, isProportional: fit.isProportional },
     columns: fit.rows.flatMap((row, rowIndex) => layOutRow(options, fit, row, rowIndex)),
   };
 }

@@ -2,7 +2,8 @@ import { createMaterialCounts } from '../numbers/material';
 import { listNonzeroPlaceValues } from '../numbers/placeValue';
 import { HEADER_HEIGHTS, type HeaderVariant } from './columnHeader';
 import type { Size } from './geometry';
-import { layOutMaterial, type MaterialLayout } from './materialLayout';
+import { getColumnPadding, layOutMaterial, type MaterialLayout } from './materialLayout';
+import type { PieceScale } from './pieceGeometry';
 
 interface PictureOptions {
   size: Size;
@@ -12,30 +13,30 @@ interface PictureOptions {
   comparedValue?: number;
 }
 
-const MAX_UNIT_SIZE = 30;
+const MAX_SCALE = { unitSize: 30, isProportional: true };
+
 const LABEL_WIDTH = 36;
 
-function layOutValue(value: number, options: PictureOptions, maxUnitSize: number): MaterialLayout {
-  const { headerVariant } = options;
+function layOutValue(value: number, options: PictureOptions, maxScale: PieceScale): MaterialLayout {
+  const { size, headerVariant } = options;
   const placeValues = listNonzeroPlaceValues(value);
   return layOutMaterial({
     counts: createMaterialCounts(value),
     placeValues: options.isOrderReversed ? placeValues.reverse() : placeValues,
-    size: options.size,
+    size,
     headerHeight: headerVariant ? HEADER_HEIGHTS[headerVariant] : 0,
-    padding: 2,
+    padding: getColumnPadding(size, placeValues.length),
     minColumnWidth: headerVariant ? LABEL_WIDTH : 0,
-    maxUnitSize,
+    maxScale,
     isStretched: false,
   });
 }
 
 /** Only the place values with pieces, together in the centre, at the scale of `comparedValue`. */
 export function layOutPicture(value: number, options: PictureOptions): MaterialLayout {
-  const { comparedValue } = options;
-  const maxUnitSize =
-    comparedValue === undefined
-      ? MAX_UNIT_SIZE
-      : layOutValue(comparedValue, options, MAX_UNIT_SIZE).unitSize;
-  return layOutValue(value, options, maxUnitSize);
+  const layout = layOutValue(value, options, MAX_SCALE);
+  if (options.comparedValue === undefined) return layout;
+  const { scale } = layOutValue(options.comparedValue, options, MAX_SCALE);
+  const keepsOwnScale = scale.isProportional && !layout.scale.isProportional;
+  return keepsOwnScale ? layout : layOutValue(value, options, scale);
 }

@@ -9,42 +9,43 @@ const PIECE_KINDS = ['cube', 'rod', 'plate', 'block', 'card', 'card', 'card'] as
 /** How far the top and the side of a thousand block recede, in cube edges. */
 export const BLOCK_DEPTH = 3;
 
-/** Below it, cubes and rods give up their true proportions, since they could not be counted. */
-const LEGIBLE_THICKNESS = 4.5;
-const CARD_ASPECT_RATIO = 2.5;
-const CARD_WIDTH_IN_UNITS = 12;
-const LEGIBLE_CARD_WIDTH = 44;
+export interface PieceScale {
+  /** The edge of a cube. */
+  unitSize: number;
+  /** False for symbols, which stay countable where true proportions would give tiny cubes. */
+  isProportional: boolean;
+}
+
+/** Width and height in cube edges. */
+type PieceSizes = Record<PieceKind, readonly [number, number]>;
+
+const BLOCK_EDGE = BUNDLE_SIZE + BLOCK_DEPTH;
+const PROPORTIONAL_SIZES: PieceSizes = {
+  cube: [1, 1],
+  rod: [1, BUNDLE_SIZE],
+  plate: [BUNDLE_SIZE, BUNDLE_SIZE],
+  block: [BLOCK_EDGE, BLOCK_EDGE],
+  card: [10, 4],
+};
+const SYMBOL_SIZES: PieceSizes = {
+  cube: [1, 1],
+  rod: [0.65, 2.4],
+  plate: [2.4, 2.4],
+  block: [2.7, 2.7],
+  card: [4.9, 1.7],
+};
 const MAX_CARD_WIDTH = 110;
 
 export function getPieceKind(placeValue: PlaceValue): PieceKind {
   return PIECE_KINDS[placeValue];
 }
 
-/** `unitCount` cube edges, enlarged up to twofold where that is less than `legibleLength`. */
-export function scaleLength(unitSize: number, unitCount: number, legibleLength: number): number {
-  const length = unitCount * unitSize;
-  return Math.max(length, Math.min(legibleLength, 2 * length));
-}
-
-/** `unitSize` is the edge of a cube. */
-export function getPieceSize(placeValue: PlaceValue, unitSize: number): Size {
-  const edge = BUNDLE_SIZE * unitSize;
-  const thickness = scaleLength(unitSize, 1, LEGIBLE_THICKNESS);
-  switch (getPieceKind(placeValue)) {
-    case 'cube':
-      return { width: thickness, height: thickness };
-    case 'rod':
-      return { width: thickness, height: edge };
-    case 'plate':
-      return { width: edge, height: edge };
-    case 'block':
-      return { width: edge + BLOCK_DEPTH * unitSize, height: edge + BLOCK_DEPTH * unitSize };
-    case 'card': {
-      const legibleWidth = scaleLength(unitSize, CARD_WIDTH_IN_UNITS, LEGIBLE_CARD_WIDTH);
-      const width = Math.min(legibleWidth, MAX_CARD_WIDTH);
-      return { width, height: width / CARD_ASPECT_RATIO };
-    }
-  }
+export function getPieceSize(placeValue: PlaceValue, scale: PieceScale): Size {
+  const kind = getPieceKind(placeValue);
+  const [width, height] = (scale.isProportional ? PROPORTIONAL_SIZES : SYMBOL_SIZES)[kind];
+  const unitSize =
+    kind === 'card' ? Math.min(scale.unitSize, MAX_CARD_WIDTH / width) : scale.unitSize;
+  return { width: width * unitSize, height: height * unitSize };
 }
 
 /** Where the part at `partIndex` (0 to 9) lies inside the piece of `placeValue` at `rect`. */
@@ -59,7 +60,7 @@ export function getPartRect(placeValue: PlaceValue, rect: Rect, partIndex: numbe
       return { ...rect, x: rect.x + partIndex * width, width };
     }
     case 'block': {
-      const edge = (rect.width * BUNDLE_SIZE) / (BUNDLE_SIZE + BLOCK_DEPTH);
+      const edge = (rect.width * BUNDLE_SIZE) / BLOCK_EDGE;
       const depth = rect.width - edge;
       const offset = (depth * partIndex) / (BUNDLE_SIZE - 1);
       return { x: rect.x + depth - offset, y: rect.y + offset, width: edge, height: edge };

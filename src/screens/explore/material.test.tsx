@@ -93,6 +93,18 @@ describe('gestures', () => {
     expect(screen.queryByLabelText('Bündeln')).toBeNull();
   });
 
+  test('a double tap on "Bündeln" does not reach the supply', async () => {
+    await renderBoard('47');
+    await longPressColumn('Z');
+
+    await pressLabel('Bündeln');
+    await advanceTime(300);
+    await pressLabel('Bündeln');
+    await settleBoard();
+
+    expect(countRodsAndCubes()).toEqual([4, 7]);
+  });
+
   test('a split beyond 29 cubes is refused with a sentence', async () => {
     await renderBoard('50');
 

@@ -18,7 +18,7 @@ export function NumberDisplay(): ReactElement {
   const { width, height, onLayout } = useElementSize();
   const { digitSize, wordSize } = fitNumberType(value, { width, height }, SCHOOL_FONT_METRICS);
   return (
-    <View testID="explore-number" style={styles.display} onLayout={onLayout}>
+    <View aria-live="polite" testID="explore-number" style={styles.display} onLayout={onLayout}>
       <View style={styles.content}>
         <NumberDigits value={value} maxFontSize={digitSize} />
         <NumberWord
