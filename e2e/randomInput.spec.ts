@@ -98,6 +98,8 @@ test('2,000 random taps, strokes and rotations cause no crash and no dead end', 
   page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
   const ranges = [20, 100, 1000, 1_000_000] as const;
   await openApp(page, { profiles: ranges.map((range) => ({ name: `Kind ${range}`, range })) });
+  // Otherwise a horizontal stroke makes Chromium leave the page.
+  await page.addStyleTag({ content: 'html, body { overscroll-behavior: none }' });
   const random = createSeededRandom(Number(process.env.RANDOM_INPUT_SEED ?? 1));
   const tappedLabels = new Set();
 

@@ -46,6 +46,7 @@ export function BuildMaterialTask({
           isColoured={aids.hasColours}
           showsCounts={false}
           isDisabled={feedback !== null}
+          hasSupply={feedback === null}
           onChange={setCounts}
         />
       </Card>

@@ -53,6 +53,7 @@ export function HearWriteTask({ prompt, aids, feedback, onAnswer }: TaskProps): 
           isColoured={aids.hasColours}
           spokenValue={target}
           isDisabled={isChoosingDigit || feedback !== null}
+          hasControls={feedback === null}
         />
       </Card>
       {isChoosingDigit && (
