@@ -55,9 +55,9 @@ export function computeLogits(layers: readonly Layer[], features: ArrayLike<numb
   return Array.from(layers.reduce((inputs, layer) => applyLayer(layer, inputs), features));
 }
 
-export function computeSoftmax(logits: readonly number[], temperature: number): number[] {
+export function computeSoftmax(logits: readonly number[]): number[] {
   const maxLogit = Math.max(...logits);
-  const exponentials = logits.map((logit) => Math.exp((logit - maxLogit) / temperature));
+  const exponentials = logits.map((logit) => Math.exp(logit - maxLogit));
   const sum = exponentials.reduce((total, value) => total + value, 0);
   return exponentials.map((value) => value / sum);
 }
