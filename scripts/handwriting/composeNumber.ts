@@ -13,7 +13,7 @@ export interface LineStyle {
   strayDotCount: number;
 }
 
-export interface ComposedNumber {
+interface ComposedNumber {
   digits: string;
   /** The strokes of each digit, from left to right. */
   digitStrokes: Stroke[][];

@@ -7,7 +7,7 @@ import type { Polyline } from '../../src/handwriting/geometry';
 
 export type Ink = Polyline[];
 
-export interface Sample {
+interface Sample {
   writerId: string;
   ink: Ink;
 }
@@ -22,7 +22,7 @@ export interface Dataset {
 }
 
 /** 'holdout' is every sixth writer of 'train', and 'fit' is the rest of it. */
-export type Split = 'train' | 'fit' | 'holdout' | 'validation';
+type Split = 'train' | 'fit' | 'holdout' | 'validation';
 
 const HOLDOUT_INTERVAL = 6;
 

@@ -23,13 +23,13 @@ const NUMBER_COUNT = 3000;
 const SCRIBBLE_COUNT = 1000;
 const INK_SIZE = 120;
 
-export const SPACED_STYLE: LineStyle = {
+const SPACED_STYLE: LineStyle = {
   gapRange: [0.08, 0.5],
   maxSizeVariation: 0.15,
   maxSlant: 0.1,
   strayDotCount: 0,
 };
-export const CROWDED_STYLE: LineStyle = {
+const CROWDED_STYLE: LineStyle = {
   gapRange: [-0.1, 0.15],
   maxSizeVariation: 0.25,
   maxSlant: 0.3,

@@ -3,7 +3,7 @@ import { countDigits, getDigit } from '../domain/numbers/placeValue';
 import type { InkReading, WrittenDigit } from './inkReading';
 
 /** Each field is null where the target has too few digits for it. */
-export interface WritingOrder {
+interface WritingOrder {
   unitsWrittenFirst: boolean | null;
   unitsBeforeTens: boolean | null;
 }

@@ -30,7 +30,7 @@ export interface Handwriting {
   confirmDigit: (strokes: Stroke[], reading: DigitReading) => void;
 }
 
-export type HandwritingStore = StoreApi<Handwriting>;
+type HandwritingStore = StoreApi<Handwriting>;
 
 function recognizeSafely(recognizer: DigitRecognizer, strokes: Stroke[]): DigitReading[] {
   try {

@@ -1,12 +1,8 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Profiler, useState } from 'react';
-import { Button, Text } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createScriptedRecognizer } from '../../../dev/createScriptedRecognizer';
-import { createMemoryStore } from '../../../test/createMemoryStore';
 import { createPadPaths } from '../../../test/digitShapes';
+import { renderPad } from '../../../test/renderPad';
 import {
   actOnPad,
   drawPaths,
@@ -16,62 +12,11 @@ import {
   writeDigits,
 } from '../../../test/writeDigits';
 import { createSeededRandom } from '../../domain/random';
-import { createDigitRecognizer } from '../../handwriting/createDigitRecognizer';
 import { getBounds, getCentre, getGap, type Point } from '../../handwriting/geometry';
-import { AppContext } from '../../hooks/appContext';
-import { useHandwriting } from '../../hooks/useHandwriting';
-import { createTimerSpeaker } from '../../services/createTimerSpeaker';
-import type { Services } from '../../services/services';
-import { createAppStores } from '../../stores/appStores';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../ui/DoubleTapGuard';
 import { MAX_STROKE_POINT_COUNT } from './contacts';
-import { DigitChoiceSheet } from './DigitChoiceSheet';
-import { WritingPad } from './WritingPad';
 
 const PALM_ID = 1;
-
-function Dictation({ boxCount }: { boxCount: number | null }) {
-  const handwriting = useHandwriting(boxCount);
-  const [isAsking, setIsAsking] = useState(false);
-  const { reading } = handwriting;
-  return (
-    <>
-      <WritingPad handwriting={handwriting} isColoured isDisabled={isAsking} />
-      <Text testID="reading">{reading.status === 'read' ? reading.answer : reading.status}</Text>
-      <Button title="Prüfen" onPress={() => setIsAsking(true)} />
-      {isAsking && (
-        <DigitChoiceSheet handwriting={handwriting} onClose={() => setIsAsking(false)} />
-      )}
-    </>
-  );
-}
-
-function renderPad(boxCount: number | null, digitRecognizer = createDigitRecognizer()) {
-  const services: Services = {
-    digitRecognizer,
-    speaker: createTimerSpeaker(),
-    listener: { getAvailability: async () => 'unavailable', start: jest.fn(), stop: jest.fn() },
-    keyValueStore: createMemoryStore(),
-    printer: { printHtml: jest.fn() },
-    random: createSeededRandom(1),
-  };
-  const context = { services, stores: createAppStores(services) };
-  const onRender = jest.fn();
-  const createTree = (count: number | null) => (
-    <GestureHandlerRootView>
-      <AppContext value={context}>
-        <NavigationContainer>
-          <Profiler id="pad" onRender={onRender}>
-            <Dictation boxCount={count} />
-          </Profiler>
-        </NavigationContainer>
-      </AppContext>
-    </GestureHandlerRootView>
-  );
-  render(createTree(boxCount));
-  layOutPad();
-  return { onRender, setBoxCount: (count: number) => screen.rerender(createTree(count)) };
-}
 
 function expectReading(expected: string): void {
   expect(screen.getByTestId('reading')).toHaveTextContent(expected);

@@ -10,7 +10,7 @@ export interface Contact {
   isResting: boolean;
 }
 
-export interface ContactTouch {
+interface ContactTouch {
   id: number;
   x: number;
   y: number;
