@@ -22,6 +22,7 @@ export type PatternRatios = Record<Pattern, Ratio>;
 export const MIN_PATTERN_BASE = 10;
 const MIN_PATTERN_COUNT = 3;
 const MIN_PATTERN_SHARE = 0.2;
+const TWO_NONZERO_DIGITS = /[1-9]0*[1-9]/;
 
 function getReversalPattern(direction: Direction): Pattern {
   if (direction === 'hear_write') return 'reversal_dictation';
@@ -54,8 +55,8 @@ export function countPatterns(
 
   const isZeroError = errorType === 'zero_misplaced';
   const isZeroAdded = isZeroError && answer.length > String(number).length;
-  // The hint is about writing the parts of a number one after another, so only dictation counts.
-  if (task.direction === 'hear_write') {
+  // The hint is about writing the parts of a dictated number one after another: 20010 for 210.
+  if (task.direction === 'hear_write' && TWO_NONZERO_DIGITS.test(String(number))) {
     countIfPossible(ratios.zero_added, possible.addedZero, isZeroAdded);
   }
   countIfPossible(ratios.zero_omitted, possible.omittedZero, isZeroError && !isZeroAdded);

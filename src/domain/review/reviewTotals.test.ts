@@ -34,6 +34,10 @@ test('boxes make an added zero impossible', () => {
   expect(countTask(210, '210', { helpLevel: 3 }).zero_added.base).toBe(1);
 });
 
+test('a number with one part stays out of the added-zero pattern', () => {
+  expect(countTask(40, '40', { helpLevel: 3 }).zero_added.base).toBe(0);
+});
+
 test('a correct answer with the units first counts for the writing order', () => {
   const patterns = countTask(47, '47', { unitsWrittenFirst: true });
   expect(patterns.units_first).toEqual({ count: 1, base: 1 });
