@@ -4,7 +4,7 @@ import { findTrapType, type NumberPair } from './trap';
 
 export type Judgement = DetectiveTask['answer'];
 
-export type DetectiveStep =
+type DetectiveStep =
   | { kind: 'question'; pair: NumberPair; shownAt: string }
   | { kind: 'feedback'; task: DetectiveTask }
   | { kind: 'end' };

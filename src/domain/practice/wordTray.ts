@@ -5,7 +5,7 @@ import { findReversedDigits } from '../numbers/reversal';
 import { exchangeTeenTy, listTeenTyPairs } from '../numbers/teenTy';
 import { shuffleElements, type RandomSource } from '../random';
 
-export type BuiltWord = { kind: 'answer'; answer: string } | { kind: 'card_speech' };
+type BuiltWord = { kind: 'answer'; answer: string } | { kind: 'card_speech' };
 
 /** Without fillers, the tray for 7 would hold only its answer. */
 const MIN_PIECE_COUNT = 6;

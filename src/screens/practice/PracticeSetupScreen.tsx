@@ -18,6 +18,8 @@ import { usePracticeSetup } from './setup/usePracticeSetup';
 
 /** The height of the prompt and both cards on a phone. */
 const MIN_HEIGHT_FOR_DIFFICULTY_CARD = 548;
+/** The height of the large owl and both cards on a tablet. */
+const MIN_HEIGHT_FOR_LARGE_OWL = { sideBySide: 540, stacked: 860 };
 
 export function PracticeSetupScreen(): ReactElement {
   const navigation = useRootNavigation();
@@ -29,6 +31,8 @@ export function PracticeSetupScreen(): ReactElement {
   const isCramped =
     !isSideBySide && (height === 0 ? isShort : height < MIN_HEIGHT_FOR_DIFFICULTY_CARD);
   const isUsable = setup.status !== 'nothing_usable';
+  const hasRoomForLargeOwl =
+    height >= MIN_HEIGHT_FOR_LARGE_OWL[isSideBySide ? 'sideBySide' : 'stacked'];
   const cardGap = isTablet ? spacing.lg : spacing.sm;
   const cardStyle = isSideBySide && styles.flexible;
 
@@ -50,7 +54,7 @@ export function PracticeSetupScreen(): ReactElement {
         ]}
         onLayout={onLayout}
       >
-        <SetupPrompt status={setup.status} />
+        <SetupPrompt status={setup.status} isLarge={hasRoomForLargeOwl || !isUsable} />
         <View style={[{ gap: cardGap }, isSideBySide && styles.row]}>
           <DirectionCard setup={setup} style={cardStyle} />
           {isUsable && !isCramped && (

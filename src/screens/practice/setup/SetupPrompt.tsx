@@ -13,16 +13,19 @@ const TITLES: Record<SetupStatus, string> = {
   nothing_usable: SETUP_SENTENCES.nothingUsable,
 };
 
+interface SetupPromptProps {
+  status: SetupStatus;
+  isLarge: boolean;
+}
+
 /** The owl's question, or the reason why the start button is disabled. */
-export function SetupPrompt({ status }: { status: SetupStatus }): ReactElement {
-  const { isShort, isTablet, isLandscape } = useLayoutClass();
+export function SetupPrompt({ status, isLarge }: SetupPromptProps): ReactElement {
+  const { isShort, isLandscape } = useLayoutClass();
   const title = TITLES[status];
   const isReady = status === 'ready';
   const onRepeat = useFocusInstruction(isReady ? [title, SETUP_SENTENCES.howToStart] : [title]);
   const pose = isReady ? 'idle' : 'think';
-  if (!isTablet && status !== 'nothing_usable') {
-    return <OwlPrompt title={title} pose={pose} onRepeat={onRepeat} />;
-  }
+  if (!isLarge) return <OwlPrompt title={title} pose={pose} onRepeat={onRepeat} />;
   const owlSize = isShort || isLandscape ? 110 : 180;
   return <OwlHero title={title} pose={pose} owlSize={owlSize} onRepeat={onRepeat} />;
 }
