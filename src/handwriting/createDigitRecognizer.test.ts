@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createDigitPaths, createDigitStrokes, createStrokes } from '../../test/digitShapes';
 import { createSeededRandom } from '../domain/random';
