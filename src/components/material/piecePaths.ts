@@ -3,7 +3,7 @@ import { BLOCK_DEPTH } from '../../domain/material/pieceGeometry';
 import { BUNDLE_SIZE } from '../../domain/numbers/material';
 
 /** SVG paths of the grooves between cubes; the one after the fifth cube is drawn stronger. */
-export interface GroovePaths {
+interface GroovePaths {
   fine: string;
   middle: string;
 }

@@ -2,12 +2,12 @@ import type { Point, Size } from '../material/geometry';
 import type { PlaceValue } from '../numbers/placeValue';
 
 /** The centres of cards that all have `cardHeight`. */
-export interface CardLayout {
+interface CardLayout {
   cardHeight: number;
   centres: Point[];
 }
 
-export interface CardLayoutOptions {
+interface CardLayoutOptions {
   /** In written order. */
   placeValues: readonly PlaceValue[];
   size: Size;

@@ -1,6 +1,6 @@
 import type { NumberRange } from '../numbers/numberRange';
 
-export interface NumberLineScale {
+interface NumberLineScale {
   start: number;
   end: number;
   majorStep: number;

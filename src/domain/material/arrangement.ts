@@ -1,6 +1,6 @@
 import type { PlaceValue } from '../numbers/placeValue';
 import type { Point, Size } from './geometry';
-import { getPieceKind, getPieceSize, type PieceScale } from './pieceGeometry';
+import { getPieceKind, getPieceSize } from './pieceGeometry';
 
 /** Pieces in lines of `lineLength`, with a gap after every five pieces of a line. */
 interface Pattern {
@@ -13,14 +13,14 @@ interface Pattern {
   isFan: boolean;
 }
 
-/** The pieces of one place value in one pattern, and the size that they take. */
+/** The pieces of one place value in one pattern, and the size that they take, in cube edges. */
 export interface Arrangement extends Size {
   pattern: Pattern;
 }
 
 const GROUP_SIZE = 5;
 const CARD_MARGIN_RATIO = 0.2;
-// In cube edges.
+
 const PIECE_GAP = 0.3;
 const FAN_STEP = 1.2;
 
@@ -81,29 +81,30 @@ function listCardStacks(card: Size, gap: number): Pattern[] {
   ];
 }
 
-function listPatterns(placeValue: PlaceValue, count: number, scale: PieceScale): Pattern[] {
-  const piece = getPieceSize(placeValue, scale);
-  const gap = PIECE_GAP * scale.unitSize;
+function listPatterns(placeValue: PlaceValue, count: number, isProportional: boolean): Pattern[] {
+  const piece = getPieceSize(placeValue, { unitSize: 1, isProportional });
   const kind = getPieceKind(placeValue);
   if (kind === 'cube') {
     const tens = {
-      ...createColumns(GROUP_SIZE, piece, gap),
-      lineStep: { x: piece.width + 1.3 * gap, y: 0 },
-      pairGapWidth: 1.7 * gap,
+      ...createColumns(GROUP_SIZE, piece, PIECE_GAP),
+      lineStep: { x: piece.width + 1.3 * PIECE_GAP, y: 0 },
+      pairGapWidth: 1.7 * PIECE_GAP,
     };
-    return [tens, ...[10, 15].map((lineLength) => createColumns(lineLength, piece, gap))];
+    return [tens, ...[10, 15].map((lineLength) => createColumns(lineLength, piece, PIECE_GAP))];
   }
   if (kind === 'rod') {
-    return [30, 15, 10, GROUP_SIZE].map((lineLength) => createRows(lineLength, piece, gap));
+    return [30, 15, 10, GROUP_SIZE].map((lineLength) => createRows(lineLength, piece, PIECE_GAP));
   }
-  const columns = [GROUP_SIZE, 10, 15].map((lineLength) => createColumns(lineLength, piece, gap));
-  if (kind === 'card') return [...columns, ...listCardStacks(piece, gap)];
+  const columns = [GROUP_SIZE, 10, 15].map((lineLength) =>
+    createColumns(lineLength, piece, PIECE_GAP),
+  );
+  if (kind === 'card') return [...columns, ...listCardStacks(piece, PIECE_GAP)];
 
   // Shorter rows would hide the structure of five.
   const rowLengths = count > GROUP_SIZE ? [GROUP_SIZE] : [GROUP_SIZE, 3, 2];
-  const rows = rowLengths.map((lineLength) => createRows(lineLength, piece, 2 * gap));
-  if (!scale.isProportional) return [...columns, ...rows];
-  return [...rows, ...columns, ...listFans(piece, FAN_STEP * scale.unitSize)];
+  const rows = rowLengths.map((lineLength) => createRows(lineLength, piece, 2 * PIECE_GAP));
+  if (!isProportional) return [...columns, ...rows];
+  return [...rows, ...columns, ...listFans(piece, FAN_STEP)];
 }
 
 /** The top left corner of the piece at `index`, relative to that of the arrangement. */
@@ -119,14 +120,13 @@ export function getPieceOffset(pattern: Pattern, index: number): Point {
   };
 }
 
-/** Every way to arrange `count` pieces, the most legible first. */
-export function listArrangements(
+function createArrangements(
   placeValue: PlaceValue,
   count: number,
-  scale: PieceScale,
+  isProportional: boolean,
 ): Arrangement[] {
-  const piece = getPieceSize(placeValue, scale);
-  return listPatterns(placeValue, count, scale).map((pattern) => {
+  const piece = getPieceSize(placeValue, { unitSize: 1, isProportional });
+  return listPatterns(placeValue, count, isProportional).map((pattern) => {
     if (count === 0) return { pattern, width: 0, height: 0 };
     const endOfFirstLine = getPieceOffset(pattern, Math.min(count, pattern.lineLength) - 1);
     const lastPiece = getPieceOffset(pattern, count - 1);
@@ -136,4 +136,20 @@ export function listArrangements(
       height: Math.max(endOfFirstLine.y, lastPiece.y) + piece.height,
     };
   });
+}
+
+// One layout makes hundreds of calls, and there are only a few hundred keys.
+const arrangementCache = new Map<string, readonly Arrangement[]>();
+
+/** Every way to arrange `count` pieces, the most legible first. */
+export function listArrangements(
+  placeValue: PlaceValue,
+  count: number,
+  isProportional: boolean,
+): readonly Arrangement[] {
+  const key = `${placeValue}:${count}:${isProportional}`;
+  const arrangements =
+    arrangementCache.get(key) ?? createArrangements(placeValue, count, isProportional);
+  arrangementCache.set(key, arrangements);
+  return arrangements;
 }

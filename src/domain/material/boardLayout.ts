@@ -4,7 +4,7 @@ import { HEADER_HEIGHTS } from './columnHeader';
 import type { Rect, Size } from './geometry';
 import { getColumnPadding, layOutMaterial, type MaterialLayout } from './materialLayout';
 
-export interface SupplyLayout {
+interface SupplyLayout {
   /** The area of the columns; a piece dropped outside it is off the board. */
   dropRect: Rect;
   tiles: { placeValue: PlaceValue; rect: Rect }[];

@@ -2,9 +2,9 @@ import type { MaterialCounts } from '../numbers/material';
 import type { PlaceValue } from '../numbers/placeValue';
 import { getPieceOffset, listArrangements, type Arrangement } from './arrangement';
 import { createCentredRect, type Rect, type Size } from './geometry';
-import { getPieceSize, type PieceScale } from './pieceGeometry';
+import { getPieceSize, getScaleFactor, type PieceScale } from './pieceGeometry';
 
-export interface LayoutOptions {
+interface LayoutOptions {
   counts: MaterialCounts;
   /** The columns, from left to right. */
   placeValues: readonly PlaceValue[];
@@ -18,7 +18,7 @@ export interface LayoutOptions {
   isStretched: boolean;
 }
 
-export interface ColumnLayout {
+interface ColumnLayout {
   placeValue: PlaceValue;
   rect: Rect;
   pieceRects: Rect[];
@@ -86,11 +86,17 @@ interface Fit extends PieceScale {
   allowsFans: boolean;
 }
 
+/** The arrangements that are low enough, with their size in points. */
 function listFitting(options: LayoutOptions, fit: Fit, placeValue: PlaceValue): Arrangement[] {
-  const maxHeight = getContentHeight(options, fit.rows.length);
-  return listArrangements(placeValue, options.counts[placeValue], fit).filter(
-    ({ height, pattern }) => height <= maxHeight && (fit.allowsFans || !pattern.isFan),
-  );
+  const factor = getScaleFactor(placeValue, fit);
+  const maxHeight = getContentHeight(options, fit.rows.length) / factor;
+  return listArrangements(placeValue, options.counts[placeValue], fit.isProportional)
+    .filter(({ height, pattern }) => height <= maxHeight && (fit.allowsFans || !pattern.isFan))
+    .map(({ pattern, width, height }) => ({
+      pattern,
+      width: width * factor,
+      height: height * factor,
+    }));
 }
 
 /** Infinity for a column whose pieces are too tall in every arrangement. */
@@ -144,8 +150,8 @@ function chooseRows(options: LayoutOptions): Fit {
 function chooseFit(options: LayoutOptions): Fit {
   const fit = chooseRows(options);
   const countableSize = fit.allowsFans ? COUNTABLE_UNIT_SIZE.fanned : COUNTABLE_UNIT_SIZE.separate;
-  if (!fit.isProportional || fit.unitSize >= Math.min(countableSize, options.maxScale.unitSize))
-    return fit;
+  const isCountable = fit.unitSize >= Math.min(countableSize, options.maxScale.unitSize);
+  if (isCountable || !fit.isProportional) return fit;
   return chooseRows({ ...options, maxScale: MAX_SYMBOL_SCALE });
 }
 
@@ -187,9 +193,10 @@ function layOutRow(options: LayoutOptions, fit: Fit, row: Row, rowIndex: number)
     const centre = { x: x + width / 2, y: y + (height + headerHeight) / 2 };
     const origin = createCentredRect(centre, arrangement);
     const pieceSize = getPieceSize(placeValue, fit);
+    const factor = getScaleFactor(placeValue, fit);
     const pieceRects = Array.from({ length: counts[placeValue] }, (_, pieceIndex) => {
       const offset = getPieceOffset(arrangement.pattern, pieceIndex);
-      return { x: origin.x + offset.x, y: origin.y + offset.y, ...pieceSize };
+      return { x: origin.x + offset.x * factor, y: origin.y + offset.y * factor, ...pieceSize };
     });
     return { placeValue, rect: { x, y, width, height }, pieceRects };
   });

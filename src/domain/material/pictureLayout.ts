@@ -37,6 +37,9 @@ export function layOutPicture(value: number, options: PictureOptions): MaterialL
   const layout = layOutValue(value, options, MAX_SCALE);
   if (options.comparedValue === undefined) return layout;
   const { scale } = layOutValue(options.comparedValue, options, MAX_SCALE);
-  const keepsOwnScale = scale.isProportional && !layout.scale.isProportional;
+  const keepsOwnScale =
+    scale.isProportional === layout.scale.isProportional
+      ? scale.unitSize >= layout.scale.unitSize
+      : scale.isProportional;
   return keepsOwnScale ? layout : layOutValue(value, options, scale);
 }

@@ -2,7 +2,7 @@ import { BUNDLE_SIZE } from '../numbers/material';
 import type { PlaceValue } from '../numbers/placeValue';
 import { createCentredRect, getCentre, type Rect, type Size } from './geometry';
 
-export type PieceKind = 'cube' | 'rod' | 'plate' | 'block' | 'card';
+type PieceKind = 'cube' | 'rod' | 'plate' | 'block' | 'card';
 
 const PIECE_KINDS = ['cube', 'rod', 'plate', 'block', 'card', 'card', 'card'] as const;
 
@@ -40,12 +40,18 @@ export function getPieceKind(placeValue: PlaceValue): PieceKind {
   return PIECE_KINDS[placeValue];
 }
 
+/** The points per cube edge for `placeValue`. A card stops growing once it is easy to read. */
+export function getScaleFactor(placeValue: PlaceValue, scale: PieceScale): number {
+  if (getPieceKind(placeValue) !== 'card') return scale.unitSize;
+  const [cardWidth] = (scale.isProportional ? PROPORTIONAL_SIZES : SYMBOL_SIZES).card;
+  return Math.min(scale.unitSize, MAX_CARD_WIDTH / cardWidth);
+}
+
 export function getPieceSize(placeValue: PlaceValue, scale: PieceScale): Size {
-  const kind = getPieceKind(placeValue);
-  const [width, height] = (scale.isProportional ? PROPORTIONAL_SIZES : SYMBOL_SIZES)[kind];
-  const unitSize =
-    kind === 'card' ? Math.min(scale.unitSize, MAX_CARD_WIDTH / width) : scale.unitSize;
-  return { width: width * unitSize, height: height * unitSize };
+  const sizes = scale.isProportional ? PROPORTIONAL_SIZES : SYMBOL_SIZES;
+  const [width, height] = sizes[getPieceKind(placeValue)];
+  const factor = getScaleFactor(placeValue, scale);
+  return { width: width * factor, height: height * factor };
 }
 
 /** Where the part at `partIndex` (0 to 9) lies inside the piece of `placeValue` at `rect`. */

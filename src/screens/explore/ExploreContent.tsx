@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { NumberRange } from '../../domain/numbers/numberRange';
-import { useLayoutClass } from '../../hooks/useLayoutClass';
+
 import { useServices } from '../../hooks/useServices';
 import { createExploreStore, selectValue } from '../../stores/exploreStore';
 import { ExploreStoreContext } from './exploreContext';
@@ -13,9 +14,12 @@ interface ExploreContentProps {
   range: NumberRange;
 }
 
+/** On a seven-inch tablet, four panels at once would each be too small for a finger. */
+const MIN_SIDE_FOR_ALL_PANELS = 720;
+
 export function ExploreContent({ range }: ExploreContentProps): ReactElement {
   const { speaker } = useServices();
-  const { isTablet } = useLayoutClass();
+  const { width, height } = useWindowDimensions();
   const [store] = useState(() => createExploreStore(range));
   const [isComparing, setIsComparing] = useState(false);
 
@@ -28,7 +32,7 @@ export function ExploreContent({ range }: ExploreContentProps): ReactElement {
     [store, speaker],
   );
 
-  const Layout = isTablet ? TabletLayout : PhoneLayout;
+  const Layout = Math.min(width, height) >= MIN_SIDE_FOR_ALL_PANELS ? TabletLayout : PhoneLayout;
   return (
     <ExploreStoreContext value={store}>
       <Layout isComparing={isComparing} onComparingChange={setIsComparing} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EXPLORE_SENTENCES } from '../../domain/speech/sentences/exploreSentences';
 import { useFocusInstruction } from '../../hooks/useFocusInstruction';
@@ -11,13 +11,19 @@ import { NumberLine } from './comparison/NumberLine';
 import { NumberCard } from './number/NumberCard';
 import { PanelCard } from './panels/PanelCard';
 
+const MIN_REGULAR_HEIGHT = { landscape: 800, portrait: 1100 };
+
 /** Every panel at once. Both orientations have the same tree, so a rotation keeps the ink. */
 export function TabletLayout({ isComparing, onComparingChange }: ComparisonProps): ReactElement {
-  const { isLandscape, isShort } = useLayoutClass();
-  const hasDigitPanel = !(isShort && isComparing);
-  const isDigitPanelLow = isShort || isComparing;
+  const { isLandscape } = useLayoutClass();
+  const isLow =
+    useWindowDimensions().height < MIN_REGULAR_HEIGHT[isLandscape ? 'landscape' : 'portrait'];
+  const isDigitPanelLow = isLow || isComparing;
   const landscapeDigitStyle = isDigitPanelLow ? styles.lowDigitPanel : styles.digitPanel;
-  const topRowStyle = [styles.topRow, isComparing && styles.highTopRow];
+  const topRowStyle = [
+    styles.topRow,
+    isComparing && (isLow ? styles.raisedTopRow : styles.highTopRow),
+  ];
   useFocusInstruction([EXPLORE_SENTENCES.buildNumber]);
   return (
     <View style={[styles.group, isLandscape && styles.row]}>
@@ -27,13 +33,11 @@ export function TabletLayout({ isComparing, onComparingChange }: ComparisonProps
           <ComparisonSwitch isComparing={isComparing} onComparingChange={onComparingChange} />
           {isComparing && <NumberLine />}
         </View>
-        {hasDigitPanel && (
-          <PanelCard name="digits" style={isLandscape ? landscapeDigitStyle : styles.fill} />
-        )}
+        <PanelCard name="digits" style={isLandscape ? landscapeDigitStyle : styles.fill} />
       </View>
       <View style={[styles.group, styles.mainColumn]}>
         <PanelCard name="material" style={styles.materialPanel} />
-        <View style={[styles.row, styles.bottomRow, isShort && styles.lowBottomRow]}>
+        <View style={[styles.row, styles.bottomRow, isLow && styles.lowBottomRow]}>
           <PanelCard name="writing" style={styles.fill} />
           <PanelCard name="cards" style={styles.fill} />
         </View>
@@ -48,6 +52,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   sideColumn: { flex: 1.1 },
   topRow: { flex: 1.05, flexDirection: 'row' },
+  raisedTopRow: { flex: 1.2 },
   highTopRow: { flex: 1.45 },
   mainColumn: { flex: 2 },
   numberSection: { flex: 1.3, gap: 2 },
@@ -56,5 +61,5 @@ const styles = StyleSheet.create({
   // A dragged piece passes over the other panels.
   materialPanel: { flex: 1, zIndex: 1 },
   bottomRow: { height: 290, gap: spacing.md },
-  lowBottomRow: { height: 256 },
+  lowBottomRow: { height: 266 },
 });
