@@ -35,7 +35,7 @@ const COLUMN_GAP = 4;
 const MIN_UNIT_SIZE = 0.5;
 /** Pieces overlap only where separate ones would have a smaller cube edge than this. */
 const LEGIBLE_UNIT_SIZE = 7;
-const COUNTABLE_UNIT_SIZE = { separate: 4, fanned: 6.5 };
+const COUNTABLE_UNIT_SIZE = { regular: 4, fannedThousands: 6.5 };
 const MAX_SYMBOL_SCALE = { unitSize: 16, isProportional: false };
 /** A fan or a second row has to enlarge the pieces by this factor. */
 const MIN_GAIN = 1.2;
@@ -149,7 +149,9 @@ function chooseRows(options: LayoutOptions): Fit {
 /** True proportions, unless they leave the pieces too small to count. */
 function chooseFit(options: LayoutOptions): Fit {
   const fit = chooseRows(options);
-  const countableSize = fit.allowsFans ? COUNTABLE_UNIT_SIZE.fanned : COUNTABLE_UNIT_SIZE.separate;
+  const hasThousands = options.placeValues.some((placeValue) => placeValue >= 3);
+  const countableSize =
+    COUNTABLE_UNIT_SIZE[fit.allowsFans && hasThousands ? 'fannedThousands' : 'regular'];
   const isCountable = fit.unitSize >= Math.min(countableSize, options.maxScale.unitSize);
   if (isCountable || !fit.isProportional) return fit;
   return chooseRows({ ...options, maxScale: MAX_SYMBOL_SCALE });
