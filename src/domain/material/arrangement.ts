@@ -61,6 +61,8 @@ function listFans(piece: Size, step: number): Pattern[] {
     { x: step, y: step * 1.6 },
     { x: step * 0.6, y: step * 1.6 },
     { x: step * 0.6, y: step },
+    { x: step / 4, y: step * 3.5 },
+    { x: step / 4, y: step * 2 },
     { x: step / 4, y: step },
     { x: step, y: step / 2 },
   ];
