@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { getCentre } from '../src/handwriting/geometry';
+import { getCentre } from '../src/domain/geometry';
 import { getBounds } from './support/touch';
 import { getPadFrames, openDictation, writeDigits } from './support/writing';
 

@@ -1,24 +1,20 @@
+import type { Point, Rect } from '../src/domain/geometry';
 import type { Stroke } from '../src/domain/ink/stroke';
-import {
-  resamplePolyline,
-  type Point,
-  type Polyline,
-  type Rectangle,
-} from '../src/handwriting/geometry';
+import { resamplePolyline, type Polyline } from '../src/handwriting/polyline';
 import { createSchoolDigit } from '../src/handwriting/schoolDigits';
 
 const POINTS_PER_HEIGHT = 14;
 const SAMPLING_INTERVAL_MS = 16;
 
 /** The polylines of a school digit that fills `frame`, sampled like a quick finger. */
-export function createDigitPaths(digit: number, frame: Rectangle): Point[][] {
+export function createDigitPaths(digit: number, frame: Rect): Point[][] {
   return createSchoolDigit(digit, frame).map((points) =>
     resamplePolyline(points, frame.height / POINTS_PER_HEIGHT),
   );
 }
 
 /** A child's digit in the middle of `box`. */
-function getBoxDigitFrame(box: Rectangle): Rectangle {
+function getBoxDigitFrame(box: Rect): Rect {
   const height = Math.min(0.62 * box.height, 1.1 * box.width);
   const width = 0.55 * height;
   return {
@@ -30,7 +26,7 @@ function getBoxDigitFrame(box: Rectangle): Rectangle {
 }
 
 /** The digit at `index` of `digitCount` digits that are centred on `line`. */
-function getLineDigitFrame(line: Rectangle, index: number, digitCount: number): Rectangle {
+function getLineDigitFrame(line: Rect, index: number, digitCount: number): Rect {
   const advance = Math.min((0.9 * line.width) / digitCount, 0.45 * line.height);
   const x = line.x + (line.width - advance * digitCount) / 2 + advance * index;
   return getBoxDigitFrame({ x, y: line.y, width: advance, height: line.height });
@@ -59,7 +55,7 @@ export function createDigitStrokes(
  * The polylines of each digit of `digits` on a pad with `frames`. In boxes a space leaves one empty.
  * One frame with several digits is the free line.
  */
-export function createPadPaths(digits: string, frames: readonly Rectangle[]): Point[][][] {
+export function createPadPaths(digits: string, frames: readonly Rect[]): Point[][][] {
   return [...digits].map((character, index) => {
     if (character === ' ') return [];
     const frame = frames.length === 1 ? frames[0] : frames[index];

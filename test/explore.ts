@@ -4,7 +4,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import type { ProfileSeed } from '../dev/seedProfiles';
-import type { Point, Size } from '../src/domain/material/geometry';
+import type { Point, Size } from '../src/domain/geometry';
 import type { Services } from '../src/services/services';
 import { advanceTime, renderHome } from './renderApp';
 

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import type { GestureTouchEvent } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import type { Point, Polyline, Rectangle, Size } from '../src/handwriting/geometry';
+import type { Point, Rect, Size } from '../src/domain/geometry';
+import type { Polyline } from '../src/handwriting/polyline';
 import { createPadPaths } from './digitShapes';
 
 type TouchCallback = 'onTouchesDown' | 'onTouchesMove' | 'onTouchesUp' | 'onTouchesCancelled';
@@ -19,7 +20,7 @@ export function layOutPad(size: Size = PHONE_PAD_SIZE): void {
 }
 
 /** The boxes from left to right, or the one line. */
-export function getPadFrames(): Rectangle[] {
+export function getPadFrames(): Rect[] {
   if (screen.queryByTestId('writing-surface') === null) layOutPad();
   return screen.getAllByTestId('writing-frame').map(({ props }) => {
     const { left, top, width, height } = StyleSheet.flatten(props.style);

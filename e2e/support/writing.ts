@@ -1,13 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import type { ProfileSeed } from '../../dev/seedProfiles';
-import type { Polyline, Rectangle } from '../../src/handwriting/geometry';
+import type { Rect } from '../../src/domain/geometry';
+import type { Polyline } from '../../src/handwriting/polyline';
 import { createPadPaths } from '../../test/digitShapes';
 import { openHome, tapButton, tapTab } from './openApp';
 import { touchPath } from './touch';
 
 /** The visible boxes from left to right, or the one line, in page coordinates. */
-export async function getPadFrames(page: Page): Promise<Rectangle[]> {
+export async function getPadFrames(page: Page): Promise<Rect[]> {
   const frames = page.getByTestId('writing-frame').filter({ visible: true });
   // A trial click waits until the pad has stopped moving and nothing covers it.
   await frames.first().click({ trial: true });

@@ -1,6 +1,6 @@
 import type { Stroke } from '../../src/domain/ink/stroke';
 import { drawElement, shuffleElements, type RandomSource } from '../../src/domain/random';
-import { getBounds } from '../../src/handwriting/geometry';
+import { getBounds } from '../../src/handwriting/polyline';
 import type { DigitSample, Ink } from './dataset';
 import { drawUniform, mapPoints, normaliseInk, translateInk } from './inkTransforms';
 

@@ -1,6 +1,6 @@
 import { drawElement, type RandomSource } from '../../src/domain/random';
-import { getBounds, getDistance, resamplePolyline } from '../../src/handwriting/geometry';
 import { getMirroredClass, NON_DIGIT_CLASS } from '../../src/handwriting/inkClasses';
+import { getBounds, getDistance, resamplePolyline } from '../../src/handwriting/polyline';
 import { isTraced, type Dataset, type DigitSample, type Ink } from './dataset';
 import { distortInk } from './distortInk';
 import { drawNoise, drawUniform, mirrorInk, normaliseInk, translateInk } from './inkTransforms';

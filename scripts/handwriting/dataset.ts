@@ -3,7 +3,7 @@ import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import * as v from 'valibot';
 
-import type { Polyline } from '../../src/handwriting/geometry';
+import type { Polyline } from '../../src/handwriting/polyline';
 
 export type Ink = Polyline[];
 

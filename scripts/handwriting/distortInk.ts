@@ -1,5 +1,6 @@
+import type { Point } from '../../src/domain/geometry';
 import { drawElement, drawInteger, type RandomSource } from '../../src/domain/random';
-import { resamplePolyline, type Point, type Polyline } from '../../src/handwriting/geometry';
+import { resamplePolyline, type Polyline } from '../../src/handwriting/polyline';
 import type { Ink } from './dataset';
 import { drawNoise, drawUniform, mapPoints, normaliseInk, translateInk } from './inkTransforms';
 

@@ -1,5 +1,6 @@
+import { getCentre, type Point } from '../../src/domain/geometry';
 import type { RandomSource } from '../../src/domain/random';
-import { getBounds, getCentre, getLongerSide, type Point } from '../../src/handwriting/geometry';
+import { getBounds, getLongerSide } from '../../src/handwriting/polyline';
 import type { Ink } from './dataset';
 
 export function drawUniform(random: RandomSource, minimum: number, maximum: number): number {

@@ -1,5 +1,5 @@
+import type { Point } from '../../src/domain/geometry';
 import { drawElement, drawInteger, type RandomSource } from '../../src/domain/random';
-import type { Point } from '../../src/handwriting/geometry';
 import type { Ink } from './dataset';
 import { drawNoise, drawUniform, mapPoints } from './inkTransforms';
 

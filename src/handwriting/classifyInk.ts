@@ -1,6 +1,6 @@
 import { extractFeatures } from './features';
-import type { Polyline } from './geometry';
 import { computeLogits, computeSoftmax, decodeLayer, type Layer } from './network';
+import type { Polyline } from './polyline';
 import encodedLayers from './weights.generated.json';
 
 /** Decoded on first use, so that the app's start does not pay for it. */

@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
 
 import { createDigitPaths, createDigitStrokes, createStrokes } from '../../test/digitShapes';
+import type { Point } from '../domain/geometry';
+import { DIGITS } from '../domain/numbers/digitString';
 import { createSeededRandom } from '../domain/random';
 import { createDigitRecognizer } from './createDigitRecognizer';
-import { resamplePolyline, type Point, type Polyline } from './geometry';
-import { DIGITS } from './inkClasses';
 import { MIN_CONFIDENCE } from './inkReading';
+import { resamplePolyline, type Polyline } from './polyline';
 import encodedLayers from './weights.generated.json';
 
 const recognizer = createDigitRecognizer();

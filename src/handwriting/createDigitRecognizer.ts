@@ -1,8 +1,8 @@
 import type { Stroke } from '../domain/ink/stroke';
 import type { DigitReading, DigitRecognizer } from '../services/digitRecognizer';
 import { classifyInk } from './classifyInk';
-import { getBounds, getLongerSide } from './geometry';
 import { NON_DIGIT_CLASS } from './inkClasses';
+import { getBounds, getLongerSide } from './polyline';
 import { rankDigits } from './rankDigits';
 import { removeStrayMarks } from './removeStrayMarks';
 

@@ -1,16 +1,17 @@
+import type { Rect, Size } from '../domain/geometry';
 import type { Stroke } from '../domain/ink/stroke';
-import { getStrokeBounds, type Rectangle, type Size } from './geometry';
+import { getStrokeBounds } from './polyline';
 import { createSchoolDigit } from './schoolDigits';
 
 const VISIBLE_LINE_DIGIT_COUNT = 10;
 
-function getBoxFrame(frameSize: Size): Rectangle {
+function getBoxFrame(frameSize: Size): Rect {
   const height = Math.min(0.6 * frameSize.height, frameSize.width);
   const width = 0.6 * height;
   return { x: -width / 2, y: -height / 2, width, height };
 }
 
-function getNextLineFrame(frameSize: Size, strokes: readonly Stroke[]): Rectangle {
+function getNextLineFrame(frameSize: Size, strokes: readonly Stroke[]): Rect {
   const advance = frameSize.width / VISIBLE_LINE_DIGIT_COUNT;
   const bounds = getStrokeBounds(strokes);
   const inkRight = strokes.length > 0 ? bounds.x + bounds.width : -frameSize.width / 2;

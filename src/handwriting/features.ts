@@ -1,11 +1,5 @@
-import {
-  getBounds,
-  getDistance,
-  getLongerSide,
-  resamplePolyline,
-  type Point,
-  type Polyline,
-} from './geometry';
+import type { Point } from '../domain/geometry';
+import { getBounds, getDistance, getLongerSide, resamplePolyline, type Polyline } from './polyline';
 
 const GRID_SIZE = 8;
 const ORIENTATION_COUNT = 6;

@@ -1,5 +1,5 @@
 import type { Stroke } from '../domain/ink/stroke';
-import { getLongerSide, getStrokeBounds } from './geometry';
+import { getLongerSide, getStrokeBounds } from './polyline';
 import { removeStrayMarks } from './removeStrayMarks';
 
 /** In layout points. */

@@ -1,9 +1,9 @@
 import type { Stroke } from '../domain/ink/stroke';
 import { classifyInk } from './classifyInk';
 import { findCheapestPartition, type Span } from './findCheapestPartition';
-import { getBounds, getLongerSide, getMinDistance, getStrokeBounds } from './geometry';
 import { NON_DIGIT_CLASS } from './inkClasses';
 import { memoiseByStrokes } from './memoiseByStrokes';
+import { getBounds, getLongerSide, getMinDistance, getStrokeBounds } from './polyline';
 import { clusterStrokes, type StrokeCluster } from './strokeClusters';
 
 // Costs are negative log probabilities, and lengths are fractions of the digit height. The values

@@ -1,7 +1,7 @@
+import { DIGITS } from '../domain/numbers/digitString';
+
 /** 0 and 8 are their own mirror images. */
 const MIRRORABLE_DIGITS = [1, 2, 3, 4, 5, 6, 7, 9];
-
-export const DIGITS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9] as const;
 
 /** The network's outputs are the ten digits, the eight mirrored digits, and this class. */
 export const NON_DIGIT_CLASS = DIGITS.length + MIRRORABLE_DIGITS.length;

@@ -1,5 +1,6 @@
+import { DIGITS } from '../domain/numbers/digitString';
 import type { DigitReading } from '../services/digitRecognizer';
-import { DIGITS, getMirroredClass, NON_DIGIT_CLASS } from './inkClasses';
+import { getMirroredClass, NON_DIGIT_CLASS } from './inkClasses';
 import { computeSoftmax } from './network';
 
 // These values are chosen on held-out training writers.

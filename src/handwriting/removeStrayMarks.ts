@@ -1,5 +1,6 @@
+import { getGap } from '../domain/geometry';
 import type { Stroke } from '../domain/ink/stroke';
-import { getBounds, getGap, getLongerSide, getStrokeBounds } from './geometry';
+import { getBounds, getLongerSide, getStrokeBounds } from './polyline';
 
 const MAX_MARK_SIZE_RATIO = 0.3;
 const MIN_MARK_GAP_RATIO = 0.2;

@@ -1,4 +1,4 @@
-import type { Point, Rectangle } from './geometry';
+import type { Point, Rect } from '../domain/geometry';
 
 /** Coordinates are fractions of the digit's width and height. */
 type UnitPoint = readonly [x: number, y: number];
@@ -34,7 +34,7 @@ const DIGIT_SHAPES: readonly (() => UnitPoint[][])[] = [
 ];
 
 /** The strokes of `digit` as German primary schools teach it, scaled to fill `frame`. */
-export function createSchoolDigit(digit: number, frame: Rectangle): Point[][] {
+export function createSchoolDigit(digit: number, frame: Rect): Point[][] {
   const createShape = DIGIT_SHAPES[digit];
   if (createShape === undefined) throw new RangeError(`digit must be 0 to 9, got ${digit}`);
   return createShape().map((points) =>

@@ -1,15 +1,6 @@
+import { getCentre, getGap, type Point, type Rect } from '../domain/geometry';
 import type { Stroke } from '../domain/ink/stroke';
-import {
-  getBounds,
-  getCentre,
-  getGap,
-  getLength,
-  getLongerSide,
-  getMinDistance,
-  resamplePolyline,
-  type Point,
-  type Rectangle,
-} from './geometry';
+import { getBounds, getLength, getLongerSide, getMinDistance, resamplePolyline } from './polyline';
 
 /** A tall stroke with the bars and hooks that are attached to it. A digit is one or more clusters. */
 export interface StrokeCluster {
@@ -23,7 +14,7 @@ export interface StrokeCluster {
 interface MeasuredStroke {
   stroke: Stroke;
   outline: Point[];
-  bounds: Rectangle;
+  bounds: Rect;
   length: number;
 }
 
@@ -83,7 +74,7 @@ function isTall({ bounds }: MeasuredStroke, digitHeight: number): boolean {
 }
 
 /** A palm rests above or below the digits. With no digit yet, any height is on the line. */
-function isOnLine(bounds: Rectangle, lineBounds: Rectangle): boolean {
+function isOnLine(bounds: Rect, lineBounds: Rect): boolean {
   const { y } = getCentre(bounds);
   return lineBounds.height === 0 || (y >= lineBounds.y && y <= lineBounds.y + lineBounds.height);
 }

@@ -4,7 +4,7 @@ import {
   positionPieces,
   type PositionedPiece,
 } from '../domain/material/boardScene';
-import { createMaterialCounts, getMaterialValue } from '../domain/numbers/material';
+import { createMaterialCounts, getMaterialValue } from '../domain/material/materialCounts';
 import type { PlaceValue } from '../domain/numbers/placeValue';
 import { createBoardStore, isBundling, type BoardStore } from './boardStore';
 
@@ -20,7 +20,7 @@ function getPiece(store: BoardStore, placeValue: PlaceValue): PositionedPiece {
 
 function createBundlingStore(): BoardStore {
   const store = createBoardStore(createMaterialCounts(9));
-  store.getState().add(0, ORIGIN, 100);
+  store.getState().addPiece(0, ORIGIN, 100);
   return store;
 }
 
@@ -33,9 +33,9 @@ test('the counts are bundled at once, while the scene still shows ten cubes', ()
 
 test('a cube that is added while ten slide together is kept', () => {
   const store = createBundlingStore();
-  store.getState().advance();
+  store.getState().advanceScene();
 
-  store.getState().add(0, ORIGIN, 100);
+  store.getState().addPiece(0, ORIGIN, 100);
 
   expect(countScenePieces(store.getState().scene)).toEqual(createMaterialCounts(11));
 });
@@ -43,7 +43,7 @@ test('a cube that is added while ten slide together is kept', () => {
 test('a cube that is removed just before the bundling leaves nine', () => {
   const store = createBundlingStore();
 
-  store.getState().remove(getPiece(store, 0).id);
+  store.getState().removePiece(getPiece(store, 0).id);
 
   expect(store.getState().counts).toEqual(createMaterialCounts(9));
   expect(isBundling(store.getState())).toBe(false);
@@ -53,9 +53,9 @@ test('removing a piece that was cleared meanwhile spares the piece that took its
   const store = createBoardStore(createMaterialCounts(1));
   const clearedCube = getPiece(store, 0);
   store.getState().showCounts(createMaterialCounts(0));
-  store.getState().add(0, ORIGIN, 100);
+  store.getState().addPiece(0, ORIGIN, 100);
 
-  store.getState().remove(clearedCube.id);
+  store.getState().removePiece(clearedCube.id);
 
   expect(getMaterialValue(store.getState().counts)).toBe(1);
 });
@@ -64,8 +64,8 @@ test('the same rod splits only once', () => {
   const store = createBoardStore(createMaterialCounts(20));
   const rod = getPiece(store, 1);
 
-  store.getState().split(rod);
-  store.getState().split(rod);
+  store.getState().splitPiece(rod);
+  store.getState().splitPiece(rod);
 
   expect(store.getState().counts).toMatchObject({ 1: 1, 0: 10 });
 });

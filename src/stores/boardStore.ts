@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Rect } from '../domain/geometry';
 import {
   addScenePieces,
   advanceScene,
@@ -11,7 +12,6 @@ import {
   type BoardScene,
   type PositionedPiece,
 } from '../domain/material/boardScene';
-import type { Rect } from '../domain/material/geometry';
 import {
   addPiece,
   areCountsEqual,
@@ -20,7 +20,7 @@ import {
   removePiece,
   splitPiece,
   type MaterialCounts,
-} from '../domain/numbers/material';
+} from '../domain/material/materialCounts';
 import type { PlaceValue } from '../domain/numbers/placeValue';
 
 /** An action that returns false has changed nothing. */
@@ -31,11 +31,11 @@ export interface BoardState {
   /** Whether "Bündeln", not an added piece, started the latest bundling. */
   isBundlingRequested: boolean;
   showCounts: (counts: MaterialCounts) => void;
-  advance: () => void;
-  add: (placeValue: PlaceValue, origin: Rect, maxValue: number) => boolean;
-  remove: (pieceId: number) => boolean;
-  split: (piece: PositionedPiece) => boolean;
-  bundle: () => void;
+  advanceScene: () => void;
+  addPiece: (placeValue: PlaceValue, origin: Rect, maxValue: number) => boolean;
+  removePiece: (pieceId: number) => boolean;
+  splitPiece: (piece: PositionedPiece) => boolean;
+  bundlePieces: () => void;
 }
 
 export type BoardStore = StoreApi<BoardState>;
@@ -65,9 +65,9 @@ export function createBoardStore(initialCounts: MaterialCounts): BoardStore {
       }
     },
 
-    advance: () => set(({ scene, counts }) => ({ scene: advanceScene(scene, counts) })),
+    advanceScene: () => set(({ scene, counts }) => ({ scene: advanceScene(scene, counts) })),
 
-    add: (placeValue, origin, maxValue) => {
+    addPiece: (placeValue, origin, maxValue) => {
       const counts = addPiece(get().counts, placeValue, maxValue);
       if (!counts) return false;
       const scene = addScenePieces(get().scene, placeValue, [{ kind: 'slide', origin }]);
@@ -75,7 +75,7 @@ export function createBoardStore(initialCounts: MaterialCounts): BoardStore {
       return true;
     },
 
-    remove: (pieceId) => {
+    removePiece: (pieceId) => {
       const { scene } = get();
       const piece = scene.pieces.find(({ id }) => id === pieceId);
       const counts = piece && removePiece(countScenePieces(scene), piece.placeValue);
@@ -87,7 +87,7 @@ export function createBoardStore(initialCounts: MaterialCounts): BoardStore {
       return true;
     },
 
-    split: (piece) => {
+    splitPiece: (piece) => {
       const { scene } = get();
       const counts = splitPiece(countScenePieces(scene), piece.placeValue);
       if (!counts || !scene.pieces.some(({ id }) => id === piece.id)) return false;
@@ -95,7 +95,7 @@ export function createBoardStore(initialCounts: MaterialCounts): BoardStore {
       return true;
     },
 
-    bundle: () => {
+    bundlePieces: () => {
       if (!hasLoosePieces(get().counts)) return;
       const counts = bundlePieces(get().counts);
       set({ counts, scene: advanceScene(get().scene, counts), isBundlingRequested: true });

@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 
-import { getCardValue, listCardValues, listOfferedPlaceValues } from '../domain/explore/cardChoice';
+import { listCardValues, listOfferedPlaceValues } from '../domain/explore/cardChoice';
 import { layOutColumns } from '../domain/material/boardLayout';
 import { countScenePieces, positionPieces } from '../domain/material/boardScene';
-import { getMaterialValue, MAX_PIECE_COUNT } from '../domain/numbers/material';
+import { getMaterialValue, MAX_PIECE_COUNT } from '../domain/material/materialCounts';
 import { NUMBER_RANGES, type NumberRange } from '../domain/numbers/numberRange';
 import { formatNumberWord } from '../domain/numbers/numberWord';
 import { parseTranscript } from '../domain/numbers/parseTranscript';
-import { listNonzeroPlaceValues } from '../domain/numbers/placeValue';
+import { getCardValue, listNonzeroPlaceValues } from '../domain/numbers/placeValue';
 import { createBoardStore, type BoardState } from './boardStore';
 import { createExploreStore, selectValue, type ExploreState } from './exploreStore';
 
@@ -55,21 +55,21 @@ function createOperationArbitrary(range: NumberRange): fc.Arbitrary<Operation> {
     fc.constantFrom(...placeValues).map(
       (placeValue): Operation =>
         (_, board) =>
-          board.add(placeValue, ORIGIN, range),
+          board.addPiece(placeValue, ORIGIN, range),
     ),
     fc.nat().map(
       (index): Operation =>
         (_, board) =>
-          board.remove(pickPiece(board, index)?.id ?? -1),
+          board.removePiece(pickPiece(board, index)?.id ?? -1),
     ),
     fc.nat().map((index): Operation => (_, board) => {
       const piece = pickPiece(board, index);
-      return piece && board.split(piece);
+      return piece && board.splitPiece(piece);
     }),
     fc.constantFrom<Operation[]>(
       (explore) => explore.deleteDigit(),
-      (_, board) => board.bundle(),
-      (_, board) => board.advance(),
+      (_, board) => board.bundlePieces(),
+      (_, board) => board.advanceScene(),
     ),
   );
 }

@@ -5,7 +5,7 @@ import {
   createMaterialCounts,
   getMaterialValue,
   type MaterialCounts,
-} from '../domain/numbers/material';
+} from '../domain/material/materialCounts';
 import type { NumberRange } from '../domain/numbers/numberRange';
 import { getLimitSentence } from '../domain/speech/sentences/exploreSentences';
 

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Size } from '../domain/geometry';
 import type { Stroke } from '../domain/ink/stroke';
 import { createEnteredDigit } from '../handwriting/createEnteredDigit';
-import type { Size } from '../handwriting/geometry';
 import { groupStrokesByBox } from '../handwriting/groupStrokesByBox';
 import { groupStrokesByDigit } from '../handwriting/groupStrokesByDigit';
 import { createInkReading, type InkGroup, type InkReading } from '../handwriting/inkReading';

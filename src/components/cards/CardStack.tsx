@@ -2,10 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { getCardValue } from '../../domain/explore/cardChoice';
 import { layOutSeparateCards, layOutStackedCards } from '../../domain/explore/cardLayout';
 import { formatDigits } from '../../domain/numbers/digitString';
-import { listNonzeroPlaceValues, type PlaceValue } from '../../domain/numbers/placeValue';
+import {
+  getCardValue,
+  listNonzeroPlaceValues,
+  type PlaceValue,
+} from '../../domain/numbers/placeValue';
 import { createCardSpeech, createNumberSpeech } from '../../domain/speech/speechSegment';
 import { useElementSize } from '../../hooks/useElementSize';
 import { useSpeech } from '../../hooks/useSpeech';

@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { PLUS_WIDTH_RATIO } from '../../domain/explore/cardLayout';
-import type { Point } from '../../domain/material/geometry';
+import type { Point } from '../../domain/geometry';
 import { getDigit, type PlaceValue } from '../../domain/numbers/placeValue';
 import { colours } from '../../theme/theme';
 import { getCardWidth, PlaceValueCard } from '../numbers/PlaceValueCard';

@@ -3,9 +3,9 @@ import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 
+import type { Rect, Size } from '../../domain/geometry';
 import type { PositionedPiece } from '../../domain/material/boardScene';
 import type { HeaderVariant } from '../../domain/material/columnHeader';
-import type { Rect, Size } from '../../domain/material/geometry';
 import { describePieces, getPieceName } from '../../domain/material/pieceNames';
 import { PLACE_VALUE_LABELS, type PlaceValue } from '../../domain/numbers/placeValue';
 import { getPlaceColours, radii } from '../../theme/theme';

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Point } from '../../domain/material/geometry';
+import type { Point } from '../../domain/geometry';
 import { GestureHint } from '../ui/GestureHint';
 
 interface BoardHintProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Rect } from '../../domain/material/geometry';
+import type { Rect } from '../../domain/geometry';
 import { colours } from '../../theme/theme';
 import { Icon } from '../ui/Icon';
 import { PressableSurface } from '../ui/PressableSurface';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
-import { containsPoint, getCentre, type Rect, type Size } from '../../domain/material/geometry';
+import { containsPoint, getCentre, type Rect, type Size } from '../../domain/geometry';
 import { PLACE_VALUE_LABELS, type PlaceValue } from '../../domain/numbers/placeValue';
 import { getGhostRect, type DragMotion } from './dragMotion';
 import { Piece } from './Piece';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { getCentre, type Rect } from '../../domain/geometry';
 import { layOutColumns, layOutSupply } from '../../domain/material/boardLayout';
 import {
   countScenePieces,
@@ -9,13 +10,12 @@ import {
   type PositionedPiece,
 } from '../../domain/material/boardScene';
 import { chooseHeaderVariant } from '../../domain/material/columnHeader';
-import { getCentre, type Rect } from '../../domain/material/geometry';
-import { getPieceSize } from '../../domain/material/pieceGeometry';
 import {
   createMaterialCounts,
   getMaterialValue,
   type MaterialCounts,
-} from '../../domain/numbers/material';
+} from '../../domain/material/materialCounts';
+import { getPieceSize } from '../../domain/material/pieceGeometry';
 import type { PlaceValue } from '../../domain/numbers/placeValue';
 import { useElementSize } from '../../hooks/useElementSize';
 import { useGestureHint } from '../../hooks/useGestureHint';
@@ -83,17 +83,17 @@ export function MaterialBoard({
     onLimit?.(limit);
   }
   function addPiece(placeValue: PlaceValue, origin: Rect): void {
-    if (!store.getState().add(placeValue, origin, maxValue)) refuse('max_value');
+    if (!store.getState().addPiece(placeValue, origin, maxValue)) refuse('max_value');
   }
   function dropPiece(placeValue: PlaceValue, origin: Rect): void {
     addPiece(placeValue, origin);
     dragHint.dismiss();
   }
   function removePiece(pieceId: number): void {
-    store.getState().remove(pieceId);
+    store.getState().removePiece(pieceId);
   }
   function splitPiece(piece: PositionedPiece): void {
-    if (store.getState().split(piece)) playSnapHaptic();
+    if (store.getState().splitPiece(piece)) playSnapHaptic();
     else refuse('piece_count');
     splitHint.dismiss();
   }
@@ -147,7 +147,7 @@ export function MaterialBoard({
         <BundleButton
           rect={supply.bundleRect}
           isDisabled={isDisabled}
-          onPress={() => store.getState().bundle()}
+          onPress={() => store.getState().bundlePieces()}
         />
       )}
       {hasSupply && (

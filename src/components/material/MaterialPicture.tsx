@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { createMaterialCounts } from '../../domain/material/materialCounts';
 import { describeMaterial } from '../../domain/material/pieceNames';
 import { layOutPicture } from '../../domain/material/pictureLayout';
-import { createMaterialCounts } from '../../domain/numbers/material';
 import { listNonzeroPlaceValues } from '../../domain/numbers/placeValue';
 import { useElementSize } from '../../hooks/useElementSize';
 import { ColumnHeader } from './ColumnHeader';

@@ -9,8 +9,8 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { getCentre, type Rect } from '../../domain/geometry';
 import type { PieceEntrance } from '../../domain/material/boardScene';
-import { getCentre, type Rect } from '../../domain/material/geometry';
 import { PLACE_VALUE_LABELS, type PlaceValue } from '../../domain/numbers/placeValue';
 import { FADE_MS, MERGE_MS, MOVE_MS, REGROUP_MS, STAGGER_MS } from './boardTiming';
 import { Piece } from './Piece';

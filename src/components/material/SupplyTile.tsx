@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { createCentredRect, getCentre, type Rect, type Size } from '../../domain/material/geometry';
+import { createCentredRect, getCentre, type Rect, type Size } from '../../domain/geometry';
 import { getPieceKind, getPieceSize } from '../../domain/material/pieceGeometry';
 import { getPieceName } from '../../domain/material/pieceNames';
 import { PLACE_VALUE_LABELS, type PlaceValue } from '../../domain/numbers/placeValue';

@@ -2,14 +2,14 @@ import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-ges
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { PositionedPiece } from '../../domain/material/boardScene';
 import {
   containsPoint,
   measureDistance,
   type Point,
   type Rect,
   type Size,
-} from '../../domain/material/geometry';
+} from '../../domain/geometry';
+import type { PositionedPiece } from '../../domain/material/boardScene';
 import { playTapHaptic } from '../ui/haptics';
 import {
   DRAG_THRESHOLD,

@@ -1,11 +1,6 @@
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
-import {
-  createCentredRect,
-  type Point,
-  type Rect,
-  type Size,
-} from '../../domain/material/geometry';
+import { createCentredRect, type Point, type Rect, type Size } from '../../domain/geometry';
 import { FADE_MS, MOVE_MS } from './boardTiming';
 
 /** The state of one drag. It lives on the UI thread, so a move renders nothing. */

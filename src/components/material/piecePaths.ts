@@ -1,6 +1,6 @@
-import type { Size } from '../../domain/material/geometry';
+import type { Size } from '../../domain/geometry';
+import { BUNDLE_SIZE } from '../../domain/material/materialCounts';
 import { BLOCK_DEPTH } from '../../domain/material/pieceGeometry';
-import { BUNDLE_SIZE } from '../../domain/numbers/material';
 
 /** SVG paths of the grooves between cubes; the one after the fifth cube is drawn stronger. */
 interface GroovePaths {

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import type { MaterialCounts } from '../../domain/numbers/material';
+import type { MaterialCounts } from '../../domain/material/materialCounts';
 import { createBoardStore, isBundling, type BoardStore } from '../../stores/boardStore';
 import { playSnapHaptic } from '../ui/haptics';
 import { FADE_MS, MERGE_MS, MOVE_MS } from './boardTiming';
@@ -34,7 +34,7 @@ export function useBoard(
     if (merge) playSnapHaptic();
     // The tenth piece lands beside the other nine before they slide together.
     const delayMs = merge ? MERGE_MS + FADE_MS : MOVE_MS;
-    const timer = setTimeout(store.getState().advance, isMotionReduced ? 0 : delayMs);
+    const timer = setTimeout(store.getState().advanceScene, isMotionReduced ? 0 : delayMs);
     return () => clearTimeout(timer);
   }, [store, merge, hasNextStep, isMotionReduced]);
 

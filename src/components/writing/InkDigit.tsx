@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
 
+import { getCentre, type Size } from '../../domain/geometry';
 import type { Stroke } from '../../domain/ink/stroke';
-import { getCentre, getStrokeBounds, type Size } from '../../handwriting/geometry';
+import { getStrokeBounds } from '../../handwriting/polyline';
 import { getInkWidth } from './inkPath';
 import { InkStroke } from './InkStroke';
 

@@ -1,8 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getCentre } from '../../domain/geometry';
 import { listPlaceValues, PLACE_VALUE_NAMES } from '../../domain/numbers/placeValue';
-import { getCentre } from '../../handwriting/geometry';
 import type { InkGroup } from '../../handwriting/inkReading';
 import type { Handwriting } from '../../stores/handwritingStore';
 import { PLACE_BOX_LABEL_HEIGHT, PlaceBox } from '../numbers/PlaceBox';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Rectangle } from '../../handwriting/geometry';
-import { DIGITS } from '../../handwriting/inkClasses';
+import type { Rect } from '../../domain/geometry';
+import { DIGITS } from '../../domain/numbers/digitString';
 import { getConfidentReading, type InkGroup } from '../../handwriting/inkReading';
 
 interface WritingFrameProps {
   name: string;
-  frame: Rectangle;
+  frame: Rect;
   groups: readonly InkGroup[];
   isDisabled: boolean;
   onEnterDigit: (digit: number) => void;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { getCentre, type Rectangle } from '../../handwriting/geometry';
+import { getCentre, type Rect } from '../../domain/geometry';
 import { GestureHint } from '../ui/GestureHint';
 
 const POINT_COUNT = 17;
 
 /** The hand draws a wave in `frame`, since any digit could be taken for the answer. */
-export function WritingHint({ frame }: { frame: Rectangle }): ReactElement {
+export function WritingHint({ frame }: { frame: Rect }): ReactElement {
   const centre = getCentre(frame);
   const width = 0.6 * Math.min(frame.width, frame.height);
   const points = Array.from({ length: POINT_COUNT }, (_, index) => {

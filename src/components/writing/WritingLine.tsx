@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getCentre, getStrokeBounds, type Rectangle } from '../../handwriting/geometry';
+import { getCentre, type Rect } from '../../domain/geometry';
 import type { InkGroup } from '../../handwriting/inkReading';
+import { getStrokeBounds } from '../../handwriting/polyline';
 import type { Handwriting } from '../../stores/handwritingStore';
 import { colours, radii, spacing } from '../../theme/theme';
 import { getInkTransform } from './inkFrames';
@@ -27,7 +28,7 @@ export function WritingLine({
   if (frame === undefined) return null;
   const transform = getInkTransform(frame, frameSize);
 
-  function getSurfaceBounds({ strokes }: InkGroup): Rectangle {
+  function getSurfaceBounds({ strokes }: InkGroup): Rect {
     const { x, y, width, height } = getStrokeBounds(strokes);
     const { scale } = transform;
     return {

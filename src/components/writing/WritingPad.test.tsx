@@ -11,8 +11,9 @@ import {
   sendTouch,
   writeDigits,
 } from '../../../test/writeDigits';
+import { getCentre, getGap, type Point } from '../../domain/geometry';
 import { createSeededRandom } from '../../domain/random';
-import { getBounds, getCentre, getGap, type Point } from '../../handwriting/geometry';
+import { getBounds } from '../../handwriting/polyline';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../ui/DoubleTapGuard';
 import { MAX_STROKE_POINT_COUNT } from './contacts';
 

@@ -1,12 +1,6 @@
+import { getCentre, getGap, type Point, type Rect, type Size } from '../../domain/geometry';
 import type { Stroke, StrokePoint } from '../../domain/ink/stroke';
-import {
-  getBounds,
-  getCentre,
-  getGap,
-  type Point,
-  type Rectangle,
-  type Size,
-} from '../../handwriting/geometry';
+import { getBounds } from '../../handwriting/polyline';
 
 /** Where the stored ink of a box or the line appears on the surface. */
 export interface InkTransform extends Point {
@@ -14,7 +8,7 @@ export interface InkTransform extends Point {
 }
 
 /** `inkFrameSize` is the size that `frame` had when the ink was written. */
-export function getInkTransform(frame: Rectangle, inkFrameSize: Size | null): InkTransform {
+export function getInkTransform(frame: Rect, inkFrameSize: Size | null): InkTransform {
   const { width, height } = inkFrameSize ?? frame;
   return { ...getCentre(frame), scale: Math.min(frame.width / width, frame.height / height) };
 }
@@ -24,7 +18,7 @@ export function applyInkTransform({ x, y }: Point, transform: InkTransform): Poi
 }
 
 /** The index of the frame that holds the centre of `points`, or else of the nearest one. */
-function findFrameIndex(points: readonly Point[], frames: readonly Rectangle[]): number {
+function findFrameIndex(points: readonly Point[], frames: readonly Rect[]): number {
   const centre = { ...getCentre(getBounds([points])), width: 0, height: 0 };
   const gaps = frames.map((frame) => getGap(centre, frame));
   return gaps.indexOf(Math.min(...gaps));
@@ -33,7 +27,7 @@ function findFrameIndex(points: readonly Point[], frames: readonly Rectangle[]):
 /** Converts `points` on the surface to a stroke that is relative to its frame. */
 export function createFrameStroke(
   points: readonly StrokePoint[],
-  frames: readonly Rectangle[],
+  frames: readonly Rect[],
   inkFrameSize: Size | null,
   hasBoxes: boolean,
 ): { stroke: Stroke; frameSize: Size } {

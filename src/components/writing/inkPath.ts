@@ -1,4 +1,4 @@
-import type { Point, Size } from '../../handwriting/geometry';
+import type { Point, Size } from '../../domain/geometry';
 import { colours } from '../../theme/theme';
 
 export const INK_PATH_PROPS = {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { getGap } from '../../handwriting/geometry';
+import { getGap } from '../../domain/geometry';
 import { computePadLayout } from './padLayout';
 
 const SMALL_PHONE = { width: 264, height: 200 };

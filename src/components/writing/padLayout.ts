@@ -1,5 +1,5 @@
+import type { Rect, Size } from '../../domain/geometry';
 import { hasGapBefore } from '../../domain/numbers/digitString';
-import type { Rectangle, Size } from '../../handwriting/geometry';
 import { sizes, spacing } from '../../theme/theme';
 import { PLACE_BOX_LABEL_HEIGHT } from '../numbers/PlaceBox';
 
@@ -10,7 +10,7 @@ export interface PadLayout {
   /** The area that takes ink. */
   surface: Size;
   /** The boxes from the highest place value down, or the one line. All have the same size. */
-  frames: Rectangle[];
+  frames: Rect[];
   /** The height of the printed digits under each frame. */
   printHeight: number;
 }

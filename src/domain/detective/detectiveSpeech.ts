@@ -32,14 +32,6 @@ export const TRAP_TEXTS: Record<TrapType, TrapText> = {
   },
 };
 
-/** Lights the word only: digits that lit up with it would give a matching pair away. */
-export function createWordOnlySpeech(wordNumber: number): SpeechSegment[] {
-  return createNumberSpeech(wordNumber, 'whole').map((segment, segmentIndex) => ({
-    ...segment,
-    spokenPart: { value: wordNumber, segmentIndex, placeValues: [] },
-  }));
-}
-
 export function createTrapSpeech(trapType: TrapType): SpeechSegment[] {
   const { spokenName, hint } = TRAP_TEXTS[trapType];
   return [spokenName, hint].flatMap(createSentenceSpeech);

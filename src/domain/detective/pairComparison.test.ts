@@ -1,11 +1,11 @@
 import { splitNumberWord } from '../numbers/numberWord';
 import {
   listTeenTyNumbers,
-  listTellingPlaceValues,
-  listTellingSegmentIndexes,
+  listDifferingPlaceValues,
+  listDifferingSegmentIndexes,
 } from './pairComparison';
 
-describe('listTellingSegmentIndexes', () => {
+describe('listDifferingSegmentIndexes', () => {
   it.each([
     [47, 47, []],
     [347, 374, ['sieben', 'vierzig']],
@@ -15,20 +15,20 @@ describe('listTellingSegmentIndexes', () => {
     [47_000, 407_000, ['vierzig']],
   ])('tells %i from %i by %j', (value, otherValue, expectedTexts) => {
     const segments = splitNumberWord(value);
-    const texts = listTellingSegmentIndexes(value, otherValue).map(
+    const texts = listDifferingSegmentIndexes(value, otherValue).map(
       (index) => segments[index]?.text,
     );
     expect(texts).toEqual(expectedTexts);
   });
 });
 
-describe('listTellingPlaceValues', () => {
+describe('listDifferingPlaceValues', () => {
   it.each([
     [47_023, 74_023, [4, 3]],
     [2894, 20_894, [3]],
     [60_168, 16_168, [4]],
   ])('tells %i from %i by the cards of %j', (value, otherValue, expectedPlaceValues) => {
-    expect(listTellingPlaceValues(value, otherValue)).toEqual(expectedPlaceValues);
+    expect(listDifferingPlaceValues(value, otherValue)).toEqual(expectedPlaceValues);
   });
 });
 

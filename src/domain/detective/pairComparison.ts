@@ -4,12 +4,12 @@ import { DIGIT_PAIRS } from '../numbers/reversal';
 import { findTrapType, type NumberPair } from './trap';
 
 function describeSegment({ text, placeValues }: WordSegment): string {
-  // "tausend" spans its whole group, so its place values tell no difference.
+  // "tausend" spans its whole group, so its place values are left out of the comparison.
   return text === 'tausend' ? text : [text, ...placeValues].join();
 }
 
-/** The indexes of the pieces of `value`'s word that tell it from the word of `otherValue`. */
-export function listTellingSegmentIndexes(value: number, otherValue: number): number[] {
+/** The indexes of the pieces of `value`'s word that differ from the word of `otherValue`. */
+export function listDifferingSegmentIndexes(value: number, otherValue: number): number[] {
   const otherSegments = splitNumberWord(otherValue).map(describeSegment);
   const isTeenTy = findTrapType({ number: value, wordNumber: otherValue }) === 'teen_ty';
   return splitNumberWord(value).flatMap((segment, index) => {
@@ -21,7 +21,7 @@ export function listTellingSegmentIndexes(value: number, otherValue: number): nu
 }
 
 /** The place values of the cards that `value` has and `otherValue` lacks, in written order. */
-export function listTellingPlaceValues(value: number, otherValue: number): PlaceValue[] {
+export function listDifferingPlaceValues(value: number, otherValue: number): PlaceValue[] {
   return listNonzeroPlaceValues(value).filter(
     (placeValue) => getDigit(value, placeValue) !== getDigit(otherValue, placeValue),
   );

@@ -1,9 +1,9 @@
-import type { NumberRange } from '../numbers/numberRange';
-import { countDigits, getDigit, listPlaceValues, type PlaceValue } from '../numbers/placeValue';
+import { countShownPlaceValues, type NumberRange } from '../numbers/numberRange';
+import { countDigits, getCardValue, listPlaceValues, type PlaceValue } from '../numbers/placeValue';
 
 /** The place values that Explore offers. The range maximum forms from ten of the highest. */
 export function listOfferedPlaceValues(range: NumberRange): PlaceValue[] {
-  return listPlaceValues(countDigits(range - 1));
+  return listPlaceValues(countShownPlaceValues(0, range));
 }
 
 /** The cards of `placeValue` within `range`. The maximum follows the highest ones: 90, 100. */
@@ -16,11 +16,6 @@ export function listCardValues(placeValue: PlaceValue, range: NumberRange): numb
 
 export function getCardPlaceValue(cardValue: number): PlaceValue {
   return listPlaceValues(countDigits(cardValue))[0] ?? 0;
-}
-
-/** The card of `placeValue` that `value` holds, or 0. */
-export function getCardValue(value: number, placeValue: PlaceValue): number {
-  return getDigit(value, placeValue) * 10 ** placeValue;
 }
 
 export function hasCard(value: number, cardValue: number): boolean {

@@ -1,4 +1,4 @@
-import type { Point, Size } from '../material/geometry';
+import type { Point, Size } from '../geometry';
 import type { PlaceValue } from '../numbers/placeValue';
 
 /** The centres of cards that all have `cardHeight`. */

@@ -1,20 +1,14 @@
 import type { Stroke } from '../ink/stroke';
-import { MAX_NUMBER, type NumberRange } from '../numbers/numberRange';
-import { countDigits } from '../numbers/placeValue';
+import { countShownPlaceValues, MAX_NUMBER, type NumberRange } from '../numbers/numberRange';
 
 interface InkDigit {
   digit: number;
   strokes: readonly Stroke[];
 }
 
-/** Like the board's columns, the box for the range maximum appears only with that number. */
-export function countPlaceBoxes(value: number, range: NumberRange): number {
-  return countDigits(Math.max(value, range - 1));
-}
-
 /** Six boxes would be too narrow for a finger, so the largest range has the free line (null). */
 export function countWritingBoxes(value: number, range: NumberRange): number | null {
-  return range === MAX_NUMBER ? null : countPlaceBoxes(value, range);
+  return range === MAX_NUMBER ? null : countShownPlaceValues(value, range);
 }
 
 /** A digit counts for the place value of its box, so a 4 alone in the tens box is 40. */

@@ -1,5 +1,5 @@
+import type { Point, Size } from '../geometry';
 import type { PlaceValue } from '../numbers/placeValue';
-import type { Point, Size } from './geometry';
 import { getPieceKind, getPieceSize } from './pieceGeometry';
 
 /** Pieces in lines of `lineLength`, with a gap after every five pieces of a line. */

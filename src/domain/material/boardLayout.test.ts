@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { createMaterialCounts, mapPlaceValues, MAX_PIECE_COUNT } from '../numbers/material';
+import type { Rect } from '../geometry';
 import { listPlaceValues } from '../numbers/placeValue';
 import { layOutColumns, layOutSupply } from './boardLayout';
-import type { Rect } from './geometry';
+import { createMaterialCounts, mapPlaceValues, MAX_PIECE_COUNT } from './materialCounts';
 
 const SMALL_BOARD = { width: 272, height: 170 };
 const TOLERANCE = 0.01;

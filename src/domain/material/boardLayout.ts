@@ -1,7 +1,7 @@
-import type { MaterialCounts } from '../numbers/material';
+import type { Rect, Size } from '../geometry';
 import { listPlaceValues, PLACE_VALUES, type PlaceValue } from '../numbers/placeValue';
 import { HEADER_HEIGHTS } from './columnHeader';
-import type { Rect, Size } from './geometry';
+import type { MaterialCounts } from './materialCounts';
 import { getColumnPadding, layOutMaterial, type MaterialLayout } from './materialLayout';
 
 interface SupplyLayout {

@@ -1,4 +1,3 @@
-import { createMaterialCounts, getMaterialValue } from '../numbers/material';
 import { layOutColumns } from './boardLayout';
 import {
   addScenePieces,
@@ -11,6 +10,7 @@ import {
   type BoardScene,
   type PositionedPiece,
 } from './boardScene';
+import { createMaterialCounts, getMaterialValue } from './materialCounts';
 
 function addCube(value: number): BoardScene {
   return addScenePieces(createScene(createMaterialCounts(value)), 0, [{ kind: 'appear' }]);

@@ -1,6 +1,6 @@
-import { BUNDLE_SIZE, mapPlaceValues, type MaterialCounts } from '../numbers/material';
+import type { Rect } from '../geometry';
 import { PLACE_VALUES, type PlaceValue } from '../numbers/placeValue';
-import type { Rect } from './geometry';
+import { BUNDLE_SIZE, mapPlaceValues, type MaterialCounts } from './materialCounts';
 import type { MaterialLayout } from './materialLayout';
 import { getPartRect } from './pieceGeometry';
 

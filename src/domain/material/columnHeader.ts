@@ -1,5 +1,5 @@
+import type { Rect } from '../geometry';
 import { PLACE_VALUE_NAMES, type PlaceValue } from '../numbers/placeValue';
-import type { Rect } from './geometry';
 
 /** "4 Zehner", "4 Z", or "4 Z" in small type. */
 export type HeaderVariant = 'name' | 'letter' | 'small';

@@ -1,7 +1,7 @@
-import type { MaterialCounts } from '../numbers/material';
+import { createCentredRect, type Rect, type Size } from '../geometry';
 import type { PlaceValue } from '../numbers/placeValue';
 import { getPieceOffset, listArrangements, type Arrangement } from './arrangement';
-import { createCentredRect, type Rect, type Size } from './geometry';
+import type { MaterialCounts } from './materialCounts';
 import { getPieceSize, getScaleFactor, type PieceScale } from './pieceGeometry';
 
 interface LayoutOptions {

@@ -1,7 +1,7 @@
-import { createMaterialCounts } from '../numbers/material';
+import type { Size } from '../geometry';
 import { listNonzeroPlaceValues } from '../numbers/placeValue';
 import { HEADER_HEIGHTS, type HeaderVariant } from './columnHeader';
-import type { Size } from './geometry';
+import { createMaterialCounts } from './materialCounts';
 import { getColumnPadding, layOutMaterial, type MaterialLayout } from './materialLayout';
 import type { PieceScale } from './pieceGeometry';
 

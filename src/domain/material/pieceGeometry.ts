@@ -1,6 +1,6 @@
-import { BUNDLE_SIZE } from '../numbers/material';
+import { createCentredRect, getCentre, type Rect, type Size } from '../geometry';
 import type { PlaceValue } from '../numbers/placeValue';
-import { createCentredRect, getCentre, type Rect, type Size } from './geometry';
+import { BUNDLE_SIZE } from './materialCounts';
 
 type PieceKind = 'cube' | 'rod' | 'plate' | 'block' | 'card';
 

@@ -1,5 +1,5 @@
-import type { MaterialCounts } from '../numbers/material';
 import type { PlaceValue } from '../numbers/placeValue';
+import type { MaterialCounts } from './materialCounts';
 
 const PIECE_NAMES = [
   { singular: 'Einerwürfel', plural: 'Einerwürfel' },

@@ -1,3 +1,5 @@
+export const DIGITS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9] as const;
+
 /** The longest answer that the app accepts. */
 export const MAX_ANSWER_DIGIT_COUNT = 16;
 

@@ -1,3 +1,5 @@
+import { countDigits } from './placeValue';
+
 export const MAX_NUMBER = 1_000_000;
 
 export const NUMBER_RANGES = [20, 100, 1000, MAX_NUMBER] as const;
@@ -11,3 +13,8 @@ export const RANGE_LABELS: Record<NumberRange, string> = {
   1000: '1000',
   [MAX_NUMBER]: '1 Mio.',
 };
+
+/** The place values to show for `value`. That of the range maximum appears only with that number. */
+export function countShownPlaceValues(value: number, range: NumberRange): number {
+  return countDigits(Math.max(value, range - 1));
+}

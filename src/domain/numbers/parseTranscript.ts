@@ -1,4 +1,4 @@
-import { getDigit, listNonzeroPlaceValues } from './placeValue';
+import { getCardValue, listNonzeroPlaceValues } from './placeValue';
 import { findNumberPhrase } from './transcript/findNumberPhrase';
 import { listNumberPieces, readNumberPieces } from './transcript/numberGrammar';
 
@@ -11,7 +11,7 @@ export function parseTranscript(transcript: string): number | null {
 /** Lets "ein" before "hundert" or "tausend" and a "tausend" that a later card repeats be left out. */
 function createCardPattern(target: number): RegExp {
   const cards = listNonzeroPlaceValues(target).map((placeValue) =>
-    listNumberPieces(getDigit(target, placeValue) * 10 ** placeValue).join(' '),
+    listNumberPieces(getCardValue(target, placeValue)).join(' '),
   );
   const source = cards
     .join(' (?:und )?')

@@ -28,6 +28,11 @@ export function getDigit(value: number, placeValue: PlaceValue): number {
   return Math.floor(value / 10 ** placeValue) % 10;
 }
 
+/** The place-value card of `value` for `placeValue`: 40 for the tens of 47. */
+export function getCardValue(value: number, placeValue: PlaceValue): number {
+  return getDigit(value, placeValue) * 10 ** placeValue;
+}
+
 /** The place values whose digit in `value` is not 0, in written order. */
 export function listNonzeroPlaceValues(value: number): PlaceValue[] {
   return listPlaceValues(countDigits(value)).filter(

@@ -1,4 +1,4 @@
-import { MAX_NUMBER, type NumberRange } from '../numbers/numberRange';
+import { countShownPlaceValues, MAX_NUMBER, type NumberRange } from '../numbers/numberRange';
 import { countDigits, listPlaceValues, type PlaceValue } from '../numbers/placeValue';
 
 interface BoardLimits {
@@ -8,7 +8,7 @@ interface BoardLimits {
 
 /** The board takes every number with as many digits, so also a reversal above `range`. */
 export function getBoardLimits(target: number, range: NumberRange): BoardLimits {
-  const digitCount = Math.max(countDigits(range - 1), countDigits(target));
+  const digitCount = countShownPlaceValues(target, range);
   return {
     supplyPlaceValues: listPlaceValues(digitCount),
     maxValue: Math.min(MAX_NUMBER, Math.max(range, 10 ** digitCount - 1)),

@@ -34,11 +34,3 @@ export function createCorrectionSpeech(
     ...createNumberSpeech(value, 'whole'),
   ];
 }
-
-/** Lights the pieces of the word but no digit, where a lit digit would give the answer away. */
-export function createUnrevealingSpeech(value: number): SpeechSegment[] {
-  return createNumberSpeech(value, 'whole').map((segment, segmentIndex) => ({
-    ...segment,
-    spokenPart: { value, segmentIndex, placeValues: [] },
-  }));
-}

@@ -3,6 +3,7 @@ import {
   createNumberSpeech,
   createPieceSpeech,
   createSentenceSpeech,
+  createWordOnlySpeech,
   PAUSE_MS,
 } from './speechSegment';
 
@@ -53,5 +54,13 @@ describe('createCardSpeech', () => {
   it('lights one card through all the pieces of its word', () => {
     const parts = createCardSpeech(47_023, [4]).map((segment) => segment.spokenPart?.placeValues);
     expect(parts).toEqual([[4], [4]]);
+  });
+});
+
+describe('createWordOnlySpeech', () => {
+  it('lights no digit, which would give a matching pair away', () => {
+    expect(createWordOnlySpeech(47).flatMap((segment) => segment.spokenPart?.placeValues)).toEqual(
+      [],
+    );
   });
 });

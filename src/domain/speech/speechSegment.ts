@@ -1,5 +1,5 @@
 import { splitNumberWord } from '../numbers/numberWord';
-import { getDigit, listNonzeroPlaceValues, type PlaceValue } from '../numbers/placeValue';
+import { getCardValue, listNonzeroPlaceValues, type PlaceValue } from '../numbers/placeValue';
 
 /** The part of a number that lights up while a segment is spoken. */
 export interface SpokenPart {
@@ -35,6 +35,14 @@ export function createNumberSpeech(value: number, mode: PlaybackMode): SpeechSeg
   }));
 }
 
+/** Lights the pieces of the word but no digit, where a lit digit would give the answer away. */
+export function createWordOnlySpeech(value: number): SpeechSegment[] {
+  return createNumberSpeech(value, 'whole').map((segment, segmentIndex) => ({
+    ...segment,
+    spokenPart: { value, segmentIndex, placeValues: [] },
+  }));
+}
+
 export function createPieceSpeech(value: number, segmentIndex: number): SpeechSegment[] {
   return createNumberSpeech(value, 'split').slice(segmentIndex, segmentIndex + 1);
 }
@@ -45,7 +53,7 @@ export function createCardSpeech(
   placeValues: readonly PlaceValue[] = listNonzeroPlaceValues(value),
 ): SpeechSegment[] {
   return placeValues.flatMap((placeValue, index) => {
-    const cardValue = getDigit(value, placeValue) * 10 ** placeValue;
+    const cardValue = getCardValue(value, placeValue);
     const spokenPart = { value, segmentIndex: null, placeValues: [placeValue] };
     const cardSegments = createNumberSpeech(cardValue, 'whole').map((segment) => ({
       ...segment,

@@ -8,8 +8,8 @@ import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import {
-  listTellingPlaceValues,
-  listTellingSegmentIndexes,
+  listDifferingPlaceValues,
+  listDifferingSegmentIndexes,
 } from '../../domain/detective/pairComparison';
 import { formatDigits } from '../../domain/numbers/digitString';
 import { getDigit } from '../../domain/numbers/placeValue';
@@ -42,7 +42,7 @@ export function LongNumberCard({ caption, value, otherValue }: LongNumberCardPro
   const { digits, word, card } =
     LARGER_SIZES.find(({ minWidth, minHeight }) => width >= minWidth && height >= minHeight) ??
     SMALL_SIZES;
-  const placeValues = listTellingPlaceValues(value, otherValue).slice(0, MAX_CARD_COUNT);
+  const placeValues = listDifferingPlaceValues(value, otherValue).slice(0, MAX_CARD_COUNT);
   return (
     <Card style={styles.card} onLayout={onLayout}>
       <View style={styles.row}>
@@ -62,7 +62,7 @@ export function LongNumberCard({ caption, value, otherValue }: LongNumberCardPro
         value={value}
         maxFontSize={word}
         minFontSize={word - 2}
-        markedSegmentIndexes={listTellingSegmentIndexes(value, otherValue)}
+        markedSegmentIndexes={listDifferingSegmentIndexes(value, otherValue)}
       />
       <View style={styles.row}>
         {placeValues.map((placeValue) => (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { NumberPortrait } from '../../components/material/NumberPortrait';
 import { Text } from '../../components/ui/Text';
-import { listTellingSegmentIndexes } from '../../domain/detective/pairComparison';
+import { listDifferingSegmentIndexes } from '../../domain/detective/pairComparison';
 import type { NumberPair } from '../../domain/detective/trap';
 import { useLayoutClass } from '../../hooks/useLayoutClass';
 import { spacing } from '../../theme/theme';
@@ -43,7 +43,7 @@ export function PairComparison({ pair }: { pair: NumberPair }): ReactElement {
           <NumberPortrait
             value={value}
             comparedValue={otherValue}
-            markedSegmentIndexes={listTellingSegmentIndexes(value, otherValue)}
+            markedSegmentIndexes={listDifferingSegmentIndexes(value, otherValue)}
             hasLabels
           />
         </View>

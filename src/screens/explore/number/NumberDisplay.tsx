@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { NumberDigits } from '../../../components/numbers/NumberDigits';
 import { NumberWord } from '../../../components/numbers/NumberWord';
-import { fitNumberType } from '../../../domain/explore/numberType';
 import { SCHOOL_FONT_METRICS } from '../../../components/ui/SchoolText';
+import { fitNumberFontSizes } from '../../../domain/explore/numberFontSizes';
 import { createPieceSpeech } from '../../../domain/speech/speechSegment';
 import { useElementSize } from '../../../hooks/useElementSize';
 import { useSpeech } from '../../../hooks/useSpeech';
@@ -16,7 +16,7 @@ export function NumberDisplay(): ReactElement {
   const { speak } = useSpeech();
   const value = useExploreStore(selectValue);
   const { width, height, onLayout } = useElementSize();
-  const { digitSize, wordSize } = fitNumberType(value, { width, height }, SCHOOL_FONT_METRICS);
+  const { digitSize, wordSize } = fitNumberFontSizes(value, { width, height }, SCHOOL_FONT_METRICS);
   return (
     <View aria-live="polite" testID="explore-number" style={styles.display} onLayout={onLayout}>
       <View style={styles.content}>

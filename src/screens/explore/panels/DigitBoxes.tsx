@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PLACE_BOX_LABEL_HEIGHT, PlaceBox } from '../../../components/numbers/PlaceBox';
 import { SchoolText } from '../../../components/ui/SchoolText';
-import { countPlaceBoxes } from '../../../domain/explore/writtenNumber';
+import { countShownPlaceValues } from '../../../domain/numbers/numberRange';
 import { countDigits, getDigit, listPlaceValues } from '../../../domain/numbers/placeValue';
 import { selectValue } from '../../../stores/exploreStore';
 import { getPlaceColours, spacing } from '../../../theme/theme';
@@ -20,7 +20,7 @@ const BOX_ASPECT_RATIO = 0.82;
 /** The typed digits in their place boxes: each new digit moves the others up one place value. */
 export function DigitBoxes({ width, height }: DigitBoxesProps): ReactElement {
   const value = useExploreStore(selectValue);
-  const boxCount = useExploreStore(({ range }) => countPlaceBoxes(value, range));
+  const boxCount = useExploreStore(({ range }) => countShownPlaceValues(value, range));
   const maxBoxHeight = height - PLACE_BOX_LABEL_HEIGHT - spacing.md;
   const boxWidth = Math.min(width / boxCount - BOX_GAP, maxBoxHeight * BOX_ASPECT_RATIO);
   return (

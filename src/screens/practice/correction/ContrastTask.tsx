@@ -7,12 +7,9 @@ import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { OwlPrompt } from '../../../components/ui/OwlPrompt';
 import { PressableSurface } from '../../../components/ui/PressableSurface';
-import {
-  createSolutionSpeech,
-  createUnrevealingSpeech,
-} from '../../../domain/speech/feedbackSpeech';
+import { createSolutionSpeech } from '../../../domain/speech/feedbackSpeech';
 import { PRACTICE_SENTENCES } from '../../../domain/speech/sentences/practiceSentences';
-import { createSentenceSpeech } from '../../../domain/speech/speechSegment';
+import { createSentenceSpeech, createWordOnlySpeech } from '../../../domain/speech/speechSegment';
 import { useLayoutClass } from '../../../hooks/useLayoutClass';
 import { useInstruction, useSpeech } from '../../../hooks/useSpeech';
 import { colours, radii, spacing } from '../../../theme/theme';
@@ -38,7 +35,7 @@ export function ContrastTask({
   const { isShort, gap } = useLayoutClass();
   const { speak } = useSpeech();
   const question = PRACTICE_SENTENCES.contrastQuestion;
-  const wordSpeech = createUnrevealingSpeech(target);
+  const wordSpeech = createWordOnlySpeech(target);
   const repeatQuestion = useInstruction([...createSentenceSpeech(question), ...wordSpeech]);
   const isAnswered = chosen !== null;
   const isCorrect = chosen === String(target);

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { MaterialBoard } from '../../../components/material/MaterialBoard';
 import { Card } from '../../../components/ui/Card';
-import { createMaterialCounts, getMaterialValue } from '../../../domain/numbers/material';
+import { createMaterialCounts, getMaterialValue } from '../../../domain/material/materialCounts';
 import { formatMaterialAnswer, getBoardLimits } from '../../../domain/practice/materialTask';
 import { PRACTICE_SENTENCES } from '../../../domain/speech/sentences/practiceSentences';
 import { useLayoutClass } from '../../../hooks/useLayoutClass';

@@ -1,4 +1,4 @@
-import type { Size } from '../material/geometry';
+import type { Size } from '../geometry';
 import { splitNumberWord } from '../numbers/numberWord';
 
 /** In em. */
@@ -7,7 +7,7 @@ interface FontMetrics {
   lineHeight: number;
 }
 
-interface NumberType {
+interface NumberFontSizes {
   digitSize: number;
   wordSize: number;
 }
@@ -35,7 +35,11 @@ function countLines(segmentLengths: readonly number[], lettersPerLine: number): 
 }
 
 /** The font sizes at which the digits of `value` and its wrapped word fill `size` together. */
-export function fitNumberType(value: number, size: Size, metrics: FontMetrics): NumberType {
+export function fitNumberFontSizes(
+  value: number,
+  size: Size,
+  metrics: FontMetrics,
+): NumberFontSizes {
   const segmentLengths = splitNumberWord(value).map(({ text }) => text.length);
   const letterCount = segmentLengths.reduce((sum, length) => sum + length);
   const countWordLines = (wordSize: number): number =>

@@ -1,18 +1,8 @@
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point, Rect, Size } from '../domain/geometry';
 
 export type Polyline = readonly Point[];
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface Rectangle extends Point, Size {}
-
-export function getBounds(polylines: readonly Polyline[]): Rectangle {
+export function getBounds(polylines: readonly Polyline[]): Rect {
   let left = Infinity;
   let top = Infinity;
   let right = -Infinity;
@@ -27,10 +17,6 @@ export function getBounds(polylines: readonly Polyline[]): Rectangle {
   }
   if (left > right) return { x: 0, y: 0, width: 0, height: 0 };
   return { x: left, y: top, width: right - left, height: bottom - top };
-}
-
-export function getCentre({ x, y, width, height }: Rectangle): Point {
-  return { x: x + width / 2, y: y + height / 2 };
 }
 
 export function getLongerSide({ width, height }: Size): number {
@@ -68,13 +54,6 @@ export function resamplePolyline(polyline: Polyline, spacing: number): Point[] {
   return resampled;
 }
 
-/** The distance between the nearest edges of two rectangles; 0 where they overlap. */
-export function getGap(first: Rectangle, second: Rectangle): number {
-  const gapX = Math.max(0, first.x - second.x - second.width, second.x - first.x - first.width);
-  const gapY = Math.max(0, first.y - second.y - second.height, second.y - first.y - first.height);
-  return Math.hypot(gapX, gapY);
-}
-
 export function getLength(polyline: Polyline): number {
   return polyline.reduce(
     (length, point, index) => length + getDistance(polyline[index - 1] ?? point, point),
@@ -95,6 +74,6 @@ export function getMinDistance(firstPoints: Polyline, secondPoints: Polyline): n
   return Math.sqrt(minSquare);
 }
 
-export function getStrokeBounds(strokes: readonly { points: Polyline }[]): Rectangle {
+export function getStrokeBounds(strokes: readonly { points: Polyline }[]): Rect {
   return getBounds(strokes.map(({ points }) => points));
 }

@@ -1,4 +1,4 @@
-import { getDigit, PLACE_VALUES, type PlaceValue } from './placeValue';
+import { getDigit, PLACE_VALUES, type PlaceValue } from '../numbers/placeValue';
 
 /** The number of pieces per place value. A count above 9 means loose pieces. */
 export type MaterialCounts = Readonly<Record<PlaceValue, number>>;

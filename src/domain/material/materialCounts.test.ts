@@ -7,7 +7,7 @@ import {
   removePiece,
   splitPiece,
   type MaterialCounts,
-} from './material';
+} from './materialCounts';
 
 function createCounts(counts: Partial<MaterialCounts>): MaterialCounts {
   return { ...createMaterialCounts(0), ...counts };

@@ -31,11 +31,16 @@ export function containsPoint(rect: Rect, point: Point): boolean {
   );
 }
 
-/** 0 for a `point` inside `rect`. */
-export function measureDistance(rect: Rect, point: Point): number {
+/** The distance between the nearest edges of two rectangles; 0 where they overlap. */
+export function getGap(first: Rect, second: Rect): number {
   'worklet';
-  return Math.hypot(
-    Math.max(rect.x - point.x, 0, point.x - rect.x - rect.width),
-    Math.max(rect.y - point.y, 0, point.y - rect.y - rect.height),
-  );
+  const gapX = Math.max(0, first.x - second.x - second.width, second.x - first.x - first.width);
+  const gapY = Math.max(0, first.y - second.y - second.height, second.y - first.y - first.height);
+  return Math.hypot(gapX, gapY);
+}
+
+/** 0 for a `point` inside `rect`. */
+export function measureDistance(rect: Rect, { x, y }: Point): number {
+  'worklet';
+  return getGap(rect, { x, y, width: 0, height: 0 });
 }
