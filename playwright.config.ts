@@ -5,6 +5,8 @@ const PREVIEW_PORT = 8099;
 
 const VIEWPORTS = {
   small: { width: 320, height: 568 },
+  // The least room that the regular layout gets, as inside the safe area of an Android phone.
+  narrow: { width: 360, height: 700 },
   phone: { width: 390, height: 844 },
   'tablet-portrait': { width: 820, height: 1180 },
   'tablet-landscape': { width: 1180, height: 820 },

@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import { openApp, openHome } from '../support/openApp';
+import { openApp, openHome, tapButton } from '../support/openApp';
 
 const LONG_NAME = 'Maximiliane-Wilhelma';
 
@@ -25,4 +25,16 @@ test('picker with 30 children and a long name', async ({ page }) => {
 test('Home with a long name', async ({ page }) => {
   await openHome(page, { name: LONG_NAME, range: 1_000_000 });
   await captureScreen(page, 'home-long-name');
+});
+
+test('error screen', async ({ page }) => {
+  await openApp(page, { profiles: [{ name: 'Mia' }] });
+  // Home reads the date while it renders.
+  await page.evaluate(() => {
+    Date.prototype.getDate = () => {
+      throw new Error('getDate is broken');
+    };
+  });
+  await tapButton(page, 'Mia');
+  await captureScreen(page, 'error');
 });

@@ -1,12 +1,13 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { DIRECTIONS } from '../../src/domain/practice/direction';
 import { captureScreen } from '../support/captureScreen';
-import { tapButton } from '../support/openApp';
+import { getButton, tapButton } from '../support/openApp';
 import { enterAnswer, openTask, sayTranscript, solveSession } from '../support/practice';
 import { writeDigits } from '../support/writing';
 
 const SWAP_TIMEOUT_MS = 3000;
+const SPOKEN_PROMPT_SEED = '2';
 
 const TASK_VARIANTS = [
   { target: 47, helpMode: 1, range: 100 },
@@ -74,6 +75,14 @@ for (const [name, readings] of Object.entries({ unsure: '1/7', unreadable: 'x', 
     await writeDigits(page, '7');
     await tapButton(page, 'Prüfen');
     await captureScreen(page, `state-${name}`);
+  });
+}
+
+for (const target of [47, 727_727]) {
+  test(`spoken build_word prompt for ${target}`, async ({ page }) => {
+    await openTask(page, 'build_word', target, {}, { seed: SPOKEN_PROMPT_SEED });
+    await expect(getButton(page, 'Noch mal')).toBeVisible();
+    await captureScreen(page, `state-spoken-word-${target}`);
   });
 }
 

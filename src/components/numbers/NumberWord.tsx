@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -17,6 +17,7 @@ import { useElementSize } from '../../hooks/useElementSize';
 import { useSpokenSegmentIndex } from '../../hooks/useSpokenPart';
 import { colours, getPlaceColours, spacing, type PlaceColours } from '../../theme/theme';
 import { SCHOOL_FONT_METRICS, SchoolText } from '../ui/SchoolText';
+import { findLineBreaks } from './wordLineBreaks';
 
 interface NumberWordProps {
   value: number;
@@ -61,6 +62,11 @@ export function NumberWord({
   const word = formatNumberWord(value);
   const oneLineFontSize = Math.floor(width / (word.length * SCHOOL_FONT_METRICS.letterWidth));
   const fontSize = Math.max(minFontSize, Math.min(maxFontSize, oneLineFontSize));
+  const segments = splitNumberWord(value);
+  const lineBreaks = findLineBreaks(
+    segments,
+    width / (fontSize * SCHOOL_FONT_METRICS.meanLetterWidth),
+  );
   const litIndexes = spokenIndex === null ? markedSegmentIndexes : [spokenIndex];
   return (
     <View
@@ -71,29 +77,31 @@ export function NumberWord({
       style={[styles.word, { justifyContent: alignment }, width === 0 && styles.unmeasured, style]}
       onLayout={onLayout}
     >
-      {splitNumberWord(value).map((segment, index) => {
+      {segments.map((segment, index) => {
         const { text, tint } = getSegmentColours(segment, isColoured);
         const isLit = litIndexes.includes(index);
         return (
-          <View
-            key={index}
-            testID={isLit ? 'lit-word-segment' : undefined}
-            style={[styles.segment, isLit && { backgroundColor: tint, borderBottomColor: text }]}
-            onLayout={({ nativeEvent }) => onSegmentLayout?.(index, nativeEvent.layout)}
-          >
-            <SchoolText fontSize={fontSize} colour={text}>
-              {segment.text}
-            </SchoolText>
-            {onSegmentPress && (
-              <Pressable
-                role="button"
-                aria-label={segment.text}
-                hitSlop={{ top: spacing.sm, bottom: spacing.sm }}
-                style={StyleSheet.absoluteFill}
-                onPress={() => onSegmentPress(index)}
-              />
-            )}
-          </View>
+          <Fragment key={index}>
+            {lineBreaks.includes(index) && <View style={styles.lineBreak} />}
+            <View
+              testID={isLit ? 'lit-word-segment' : undefined}
+              style={[styles.segment, isLit && { backgroundColor: tint, borderBottomColor: text }]}
+              onLayout={({ nativeEvent }) => onSegmentLayout?.(index, nativeEvent.layout)}
+            >
+              <SchoolText fontSize={fontSize} colour={text}>
+                {segment.text}
+              </SchoolText>
+              {onSegmentPress && (
+                <Pressable
+                  role="button"
+                  aria-label={segment.text}
+                  hitSlop={{ top: spacing.sm, bottom: spacing.sm }}
+                  style={StyleSheet.absoluteFill}
+                  onPress={() => onSegmentPress(index)}
+                />
+              )}
+            </View>
+          </Fragment>
         );
       })}
     </View>
@@ -103,6 +111,7 @@ export function NumberWord({
 const styles = StyleSheet.create({
   word: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap' },
   unmeasured: { opacity: 0 },
+  lineBreak: { width: '100%' },
   segment: {
     borderTopLeftRadius: spacing.sm,
     borderTopRightRadius: spacing.sm,

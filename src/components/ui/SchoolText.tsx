@@ -4,8 +4,15 @@ import type { TextProps } from 'react-native';
 import { fonts } from '../../theme/theme';
 import { Text } from './Text';
 
-/** Metrics of Kauz Schule in em: a digit, the mean letter of the widest number words, a line. */
-export const SCHOOL_FONT_METRICS = { digitWidth: 0.61, letterWidth: 0.58, lineHeight: 1.25 };
+/** Metrics of Kauz Schule, in em. */
+export const SCHOOL_FONT_METRICS = {
+  digitWidth: 0.61,
+  /** The mean letter of the widest number words. */
+  letterWidth: 0.58,
+  /** The mean letter of a typical number word. */
+  meanLetterWidth: 0.53,
+  lineHeight: 1.25,
+};
 
 interface SchoolTextProps extends TextProps {
   fontSize: number;

@@ -23,6 +23,7 @@ export function HomeHeader(): ReactElement {
   const { isShort } = useLayoutClass();
   // Sound that was muted in a session can be switched on again without starting another.
   const isMuted = useAudibility() === 'muted';
+  const hasRoomForName = !(isMuted && isShort);
   return (
     <View style={styles.header}>
       <PressableSurface
@@ -32,9 +33,11 @@ export function HomeHeader(): ReactElement {
         onPress={() => navigation.dispatch(StackActions.popTo('ProfilePicker'))}
       >
         <Avatar name={name} colour={colour} size={isShort ? 38 : 44} />
-        <SchoolText fontSize={19} numberOfLines={1} style={styles.name}>
-          {name}
-        </SchoolText>
+        {hasRoomForName && (
+          <SchoolText fontSize={19} numberOfLines={1} style={styles.name}>
+            {name}
+          </SchoolText>
+        )}
         <Icon name="chevron-down" size={16} colour={colours.textSecondary} />
       </PressableSurface>
       {isMuted && <MuteButton />}

@@ -4,6 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { DoubleTapGuard } from '../../components/ui/DoubleTapGuard';
 import { playSuccessHaptic } from '../../components/ui/haptics';
+import { HoppingOwl } from '../../components/ui/HoppingOwl';
 import { Owl } from '../../components/ui/Owl';
 import { PressableSurface } from '../../components/ui/PressableSurface';
 import { SheetSurface } from '../../components/ui/SheetSurface';
@@ -32,6 +33,7 @@ export function FeedbackSheet({
   onContinue,
 }: FeedbackSheetProps): ReactElement {
   const { isShort } = useLayoutClass();
+  const owlSize = isShort ? sizes.touchTarget : 72;
   const repeatSpeech = useInstruction(speech);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -43,7 +45,7 @@ export function FeedbackSheet({
       <SheetSurface tone={isCorrect ? 'reward' : 'plain'}>
         <View style={styles.row}>
           <PressableSurface aria-label="Noch einmal hören" variant="flat" onPress={repeatSpeech}>
-            <Owl pose={isCorrect ? 'happy' : 'think'} size={isShort ? sizes.touchTarget : 72} />
+            {isCorrect ? <HoppingOwl size={owlSize} /> : <Owl pose="think" size={owlSize} />}
           </PressableSurface>
           <View style={styles.texts}>
             <Text role="heading" variant={isShort ? 'heading' : 'prompt'}>

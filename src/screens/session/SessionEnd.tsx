@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { DoubleTapGuard } from '../../components/ui/DoubleTapGuard';
+import { HoppingOwl } from '../../components/ui/HoppingOwl';
 import { Icon } from '../../components/ui/Icon';
-import { Owl } from '../../components/ui/Owl';
 import { PressableSurface } from '../../components/ui/PressableSurface';
 import { SchoolText } from '../../components/ui/SchoolText';
 import { Screen } from '../../components/ui/Screen';
@@ -46,7 +46,7 @@ export function SessionEnd({ results, onRestart }: SessionEndProps): ReactElemen
       <View style={[styles.summary, { gap }]}>
         <StarRow starCount={starCount} size={isShort ? 60 : 88} />
         <PressableSurface aria-label="Noch einmal hören" variant="flat" onPress={repeatPraise}>
-          <Owl pose="happy" size={isShort ? 112 : 172} />
+          <HoppingOwl size={isShort ? 112 : 172} />
         </PressableSurface>
         <Text role="heading" variant={isShort ? 'prompt' : 'title'} isCentred numberOfLines={2}>
           Geschafft, {name}!

@@ -32,7 +32,7 @@ export function ContrastTask({
   onChoose,
   onContinue,
 }: ContrastTaskProps): ReactElement {
-  const { isShort, gap } = useLayoutClass();
+  const { isShort, isTablet, gap } = useLayoutClass();
   const { speak } = useSpeech();
   const question = PRACTICE_SENTENCES.contrastQuestion;
   const wordSpeech = createWordOnlySpeech(target);
@@ -40,7 +40,7 @@ export function ContrastTask({
   const isAnswered = chosen !== null;
   const isCorrect = chosen === String(target);
   const verdict = isCorrect ? PRACTICE_SENTENCES.correct : PRACTICE_SENTENCES.contrastSolution;
-  const tileHeight = isShort ? 128 : 200;
+  const tileHeight = isShort ? 128 : 220;
 
   const tiles = choices.map((digits) => {
     const isSolution = isAnswered && digits === String(target);
@@ -52,7 +52,7 @@ export function ContrastTask({
         isDisabled={isAnswered && !isSolution}
         style={[
           styles.tile,
-          { height: isAnswered ? tileHeight * 0.8 : tileHeight },
+          { height: isAnswered ? tileHeight * 0.7 : tileHeight },
           isSolution && styles.solutionTile,
         ]}
         onPress={() => onChoose(digits)}
@@ -71,7 +71,12 @@ export function ContrastTask({
     <>
       <OwlPrompt eyebrow="Genau hinhören" title={question} onRepeat={repeatQuestion} />
       <Card style={[styles.wordCard, { gap: gap * 2 }]}>
-        <NumberWord value={target} maxFontSize={44} isColoured={isAnswered} />
+        <NumberWord
+          value={target}
+          maxFontSize={isTablet ? 64 : 44}
+          minFontSize={isShort ? 18 : 26}
+          isColoured={isAnswered}
+        />
         {!isAnswered && (
           <IconButton
             icon="volume-high"

@@ -14,7 +14,7 @@ interface NumberPromptProps {
 }
 
 const MIN_FONT_SIZE = 32;
-const MAX_FONT_SIZE = 168;
+const MAX_FONT_SIZE = 144;
 
 /** A target in digits. The place-value letters are its form of the box aid. */
 export function NumberPrompt({ value, aids, style }: NumberPromptProps): ReactElement {

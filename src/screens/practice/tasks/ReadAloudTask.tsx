@@ -1,8 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MaterialPicture } from '../../../components/material/MaterialPicture';
 import { NumberWord } from '../../../components/numbers/NumberWord';
 import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
 import { isCardSpeech, parseTranscript } from '../../../domain/numbers/parseTranscript';
 import { INPUT_SENTENCES } from '../../../domain/speech/sentences/inputSentences';
@@ -81,8 +83,16 @@ export function ReadAloudTask({ prompt, aids, feedback, onAnswer }: TaskProps): 
       actions={actions}
       feedback={feedback}
     >
-      <NumberPrompt value={target} aids={aids} style={styles.fill} />
-      {!feedback && (
+      <NumberPrompt
+        value={target}
+        aids={aids}
+        style={feedback ? styles.solvedPrompt : styles.fill}
+      />
+      {feedback ? (
+        <Card style={styles.fill}>
+          <MaterialPicture value={target} isColoured />
+        </Card>
+      ) : (
         <View style={[styles.listening, { minHeight: isShort ? 190 : 290 }]}>
           <MicrophoneButton
             size={isShort ? 76 : 120}
@@ -103,5 +113,6 @@ export function ReadAloudTask({ prompt, aids, feedback, onAnswer }: TaskProps): 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  solvedPrompt: { height: '32%' },
   listening: { alignItems: 'center', gap: spacing.xs },
 });
