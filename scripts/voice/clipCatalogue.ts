@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { MAX_NUMBER } from '../../src/domain/numbers/numberRange';
 import { splitNumberWord } from '../../src/domain/numbers/numberWord';
+import { normaliseSpelling } from '../../src/domain/numbers/transcript/wordPieces';
 import { ALL_SENTENCES } from '../../src/domain/speech/sentences/allSentences';
 import { createClipKey } from '../../src/services/voice/clip';
 
@@ -13,14 +14,10 @@ export interface ClipDefinition {
 }
 
 const MAX_SLUG_LENGTH = 40;
-const TRANSLITERATIONS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
 
 /** Android's resource names allow only a to z, digits and underscores. */
 function createSlug(text: string): string {
-  const asciiText = text
-    .toLowerCase()
-    .replace(/[äöüß]/g, (letter) => TRANSLITERATIONS[letter] ?? '');
-  return (asciiText.match(/[a-z0-9]+/g) ?? []).join('_');
+  return (normaliseSpelling(text).match(/[a-z0-9]+/g) ?? []).join('_');
 }
 
 function defineWord(segmentTexts: string[]): ClipDefinition {

@@ -22,6 +22,7 @@ describe('parseTranscript', () => {
     ['sieben und vierzig', 47],
     ['sieben-und-vierzig', 47],
     ['7 und 40', 47],
+    ['7 & 40', 47],
     ['äh siebenundvierzig', 47],
     ['sieben ähm und vierzig', 47],
     ['das ist die 47', 47],
@@ -46,6 +47,12 @@ describe('parseTranscript', () => {
     ['hunderttausend', 100_000],
     ['1 Million', MAX_NUMBER],
     ['1 Mio.', MAX_NUMBER],
+    ['2 Tsd.', 2000],
+    ['zwei dausend', 2000],
+    ['hundert ölf', 111],
+    ['hundert zwölef', 112],
+    ['hundert dreizen', 113],
+    ['hundert fuchzehn', 115],
     ['zwo', 2],
     ['dreissig', 30],
     ['vierzich', 40],
@@ -88,6 +95,8 @@ describe('parseTranscript', () => {
     'zwei Millionen',
     '1000001',
     'eine halbe Million',
+    '1 Billion',
+    '2 Mrd.',
   ])('refuses "%s", which is no integer in range', (transcript) => {
     expect(parseTranscript(transcript)).toBeNull();
   });
@@ -98,12 +107,17 @@ describe('parseTranscript', () => {
     'neinundvierzig',
     'sieben hundrat',
     'für hundert',
+    'ach zehn',
     '200 1000',
     '047',
     'vier Zehner',
     'nicht 47',
   ])('does not guess at "%s"', (transcript) => {
     expect(parseTranscript(transcript)).toBeNull();
+  });
+
+  it('refuses a text that is far longer than an utterance', () => {
+    expect(parseTranscript(`${'Waschmaschine '.repeat(2000)}47`)).toBeNull();
   });
 
   it.each<[string, (value: number) => string]>([

@@ -8,12 +8,16 @@ const DISQUALIFYING_PATTERNS = [
   /\b(?:minus|komma|halbe?|nicht|keine?|dutzend)\b/,
   // Probably a misheard factor: "vier" or "neun".
   /\b(?:fuer|wir|nein|neu) (?:hundert|tausend)/,
+  // Probably one word that was split: "achtzehn", "siebzehn".
+  /\b(?:ach|sie|sib) zehn/,
 ];
+/** Far more than one utterance. Correcting every word of a longer text would block the UI. */
+const MAX_TRANSCRIPT_LENGTH = 1000;
 /** One to three digits followed by groups of exactly three are one number: "2 100", "1.000". */
 const TOKEN_PATTERN = /\d{1,3}(?:[.\s]\d{3})+(?![.,:/]?\d)|\d+(?:[.,:/]\d+)*|[a-z]+/g;
 const HESITATION_PATTERN = /^(?:[aeou]e?h+m*|a?e+m*|h?m+h?m*)$/;
 /** An unknown word with such a stem is a garbled number or a place value, so it is no filler. */
-const NUMBER_STEM_PATTERN = /hund[aer]|taus[ae]?n|mill?i[ao]|zig|zich|zehn|[dn]dreiss/;
+const NUMBER_STEM_PATTERN = /hund[aer]|taus[ae]?n|[mb]ill?i[ao]|mrd|zig|zich|zehn|[dn]dreiss/;
 const ARTICLES = ['ein', 'eine'];
 const PIECES_AFTER_FACTOR: readonly WordPiece[] = ['und', 'hundert', 'tausend', 'million'];
 /** Fillers that would otherwise split into pieces. */
@@ -63,7 +67,8 @@ function dropConjunction(pieces: WordPiece[]): WordPiece[] {
 
 /** Returns the pieces of the only run of number words and digits, or null without exactly one. */
 export function findNumberPhrase(transcript: string): WordPiece[] | null {
-  const text = normaliseSpelling(transcript);
+  if (transcript.length > MAX_TRANSCRIPT_LENGTH) return null;
+  const text = normaliseSpelling(transcript).replace(/&/g, ' und ');
   if (DISQUALIFYING_PATTERNS.some((pattern) => pattern.test(text))) return null;
   const tokenTexts = (text.match(TOKEN_PATTERN) ?? []).filter(
     (tokenText) => !HESITATION_PATTERN.test(tokenText),
