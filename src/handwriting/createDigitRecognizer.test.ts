@@ -109,6 +109,12 @@ it.each<[string, Polyline[]]>([
   expect(recognize(polylines)).toEqual([]);
 });
 
+it.each([NaN, Infinity, 1e200])('ignores a point at %d', (x) => {
+  const addPoint = (digit: number) =>
+    createDigitPaths(digit, FRAME).map((points) => [{ x, y: 0 }, ...points]);
+  expect(readEveryDigit(addPoint)).toEqual(DIGITS);
+});
+
 it('rejects a scribble of 10,000 points', () => {
   const random = createSeededRandom(3);
   const scribble = Array.from({ length: 10_000 }, () => ({ x: 300 * random(), y: 300 * random() }));

@@ -2,7 +2,7 @@ import type { Stroke } from '../domain/ink/stroke';
 import type { DigitReading, DigitRecognizer } from '../services/digitRecognizer';
 import { classifyInk } from './classifyInk';
 import { NON_DIGIT_CLASS } from './inkClasses';
-import { getBounds, getLongerSide } from './polyline';
+import { getBounds, getLongerSide, getPolyline } from './polyline';
 import { rankDigits } from './rankDigits';
 import { removeStrayMarks } from './removeStrayMarks';
 
@@ -11,7 +11,7 @@ const MIN_INK_SIZE = 6;
 const MAX_NON_DIGIT_PROBABILITY = 0.5;
 
 function recognizeDigit(strokes: Stroke[]): DigitReading[] {
-  const polylines = removeStrayMarks(strokes).map(({ points }) => points);
+  const polylines = removeStrayMarks(strokes).map(getPolyline);
   if (getLongerSide(getBounds(polylines)) < MIN_INK_SIZE) return [];
   const direct = classifyInk(polylines);
   if (direct === null || (direct[NON_DIGIT_CLASS] ?? 0) > MAX_NON_DIGIT_PROBABILITY) return [];

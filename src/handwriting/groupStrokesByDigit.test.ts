@@ -116,6 +116,11 @@ it('finds no digit in dots alone', () => {
   );
 });
 
+it.each([NaN, Infinity, 1e200])('leaves out a stroke at %d', (coordinate) => {
+  const groups = writeNumber('47');
+  expectGroups([...createLine(coordinate, 0, coordinate, 100), ...groups.flat()], groups);
+});
+
 it('keeps a scribble of 10,000 points in one group', () => {
   const random = createSeededRandom(1);
   const points = Array.from({ length: 10_000 }, () => ({ x: 300 * random(), y: 150 * random() }));

@@ -3,7 +3,7 @@ import { classifyInk } from './classifyInk';
 import { findCheapestPartition, type Span } from './findCheapestPartition';
 import { NON_DIGIT_CLASS } from './inkClasses';
 import { memoiseByStrokes } from './memoiseByStrokes';
-import { getBounds, getLongerSide, getMinDistance, getStrokeBounds } from './polyline';
+import { getBounds, getLongerSide, getMinDistance, getPolyline, getStrokeBounds } from './polyline';
 import { clusterStrokes, type StrokeCluster } from './strokeClusters';
 
 // Costs are negative log probabilities, and lengths are fractions of the digit height. The values
@@ -28,7 +28,7 @@ function computeSoftplus(value: number): number {
 
 /** How little `strokes` look like exactly one digit. */
 const computeShapeCost = memoiseByStrokes((strokes) => {
-  const probabilities = classifyInk(strokes.map(({ points }) => points)) ?? [];
+  const probabilities = classifyInk(strokes.map(getPolyline)) ?? [];
   const bestProbability = Math.max(0, ...probabilities.slice(0, NON_DIGIT_CLASS));
   return Math.min(MAX_SHAPE_COST, -SHAPE_WEIGHT * Math.log(bestProbability));
 });

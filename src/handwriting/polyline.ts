@@ -1,6 +1,12 @@
 import type { Point, Rect, Size } from '../domain/geometry';
+import type { Stroke } from '../domain/ink/stroke';
 
 export type Polyline = readonly Point[];
+
+/** Leaves out points that are NaN, infinite or so large that a distance to them would overflow. */
+export function getPolyline({ points }: Stroke): Polyline {
+  return points.filter(({ x, y }) => Math.abs(x) + Math.abs(y) <= Number.MAX_SAFE_INTEGER);
+}
 
 export function getBounds(polylines: readonly Polyline[]): Rect {
   let left = Infinity;
@@ -74,6 +80,6 @@ export function getMinDistance(firstPoints: Polyline, secondPoints: Polyline): n
   return Math.sqrt(minSquare);
 }
 
-export function getStrokeBounds(strokes: readonly { points: Polyline }[]): Rect {
-  return getBounds(strokes.map(({ points }) => points));
+export function getStrokeBounds(strokes: readonly Stroke[]): Rect {
+  return getBounds(strokes.map(getPolyline));
 }

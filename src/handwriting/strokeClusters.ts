@@ -1,6 +1,13 @@
 import { getCentre, getGap, type Point, type Rect } from '../domain/geometry';
 import type { Stroke } from '../domain/ink/stroke';
-import { getBounds, getLength, getLongerSide, getMinDistance, resamplePolyline } from './polyline';
+import {
+  getBounds,
+  getLength,
+  getLongerSide,
+  getMinDistance,
+  getPolyline,
+  resamplePolyline,
+} from './polyline';
 
 /** A tall stroke with the bars and hooks that are attached to it. A digit is one or more clusters. */
 export interface StrokeCluster {
@@ -33,12 +40,12 @@ const MAX_BAR_HEIGHT = 0.5;
 const ANCHOR_WEIGHT = 0.8;
 
 function measureStroke(stroke: Stroke): MeasuredStroke {
-  const bounds = getBounds([stroke.points]);
+  const polyline = getPolyline(stroke);
+  const bounds = getBounds([polyline]);
   const size = getLongerSide(bounds);
   // Capped, so that a dense scribble counts no more than a digit.
-  const length = Math.min(getLength(stroke.points), 3 * size);
-  const points =
-    size > 0 ? resamplePolyline(stroke.points, length / OUTLINE_POINT_COUNT) : [bounds];
+  const length = Math.min(getLength(polyline), 3 * size);
+  const points = length > 0 ? resamplePolyline(polyline, length / OUTLINE_POINT_COUNT) : [bounds];
   const interval = Math.ceil(points.length / (2 * OUTLINE_POINT_COUNT));
   return { stroke, bounds, length, outline: points.filter((_, index) => index % interval === 0) };
 }
@@ -114,7 +121,7 @@ export function clusterStrokes(strokes: readonly Stroke[]): {
 } {
   // The order by size makes the result independent of the writing order.
   const measuredStrokes = strokes
-    .filter(({ points }) => points.length > 0)
+    .filter((stroke) => getPolyline(stroke).length > 0)
     .map(measureStroke)
     .sort((first, second) => second.length - first.length);
   const digitHeight = Math.max(1, estimateDigitHeight(measuredStrokes));
