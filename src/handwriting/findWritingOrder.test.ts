@@ -38,6 +38,8 @@ describe.each([
     [347, '347', [0, 1, 2], false],
     [347, '347', [0, 2, 1], true],
     [347, '374', [0, 1, 2], true],
+    [347, '377', [0, 1, 2], false],
+    [305, '351', [0, 1, 2], false],
     [344, '344', [0, 1, 2], false],
     [47, '47', [1, 0], null],
   ])('%i written as %s in order %j has unitsBeforeTens %s', (target, answer, order, expected) => {

@@ -44,10 +44,13 @@ export function findWritingOrder(
   if (digitCount < 3) return { unitsWrittenFirst, unitsBeforeTens: null };
   if (!inUnitsPosition || !inTensPosition) return { unitsWrittenFirst, unitsBeforeTens: false };
 
-  // As above, the position or the recognised digit decides: 374 for 347 also has the 7 first.
-  const hasUnitsDigitInTensPosition =
-    targetUnits !== getDigit(target, 1) && inTensPosition.digit === targetUnits;
+  // As above, the position or the recognised digits decide: 374 for 347 has the 7 before the 4.
+  const targetTens = getDigit(target, 1);
+  const isSwapped =
+    targetUnits !== targetTens &&
+    inTensPosition.digit === targetUnits &&
+    inUnitsPosition.digit === targetTens;
   const unitsBeforeTens =
-    getStartIndex(inUnitsPosition) < getStartIndex(inTensPosition) || hasUnitsDigitInTensPosition;
+    getStartIndex(inUnitsPosition) < getStartIndex(inTensPosition) || isSwapped;
   return { unitsWrittenFirst, unitsBeforeTens };
 }
