@@ -1,7 +1,12 @@
-type PermissionStatus = 'granted' | 'undetermined' | 'denied';
+/** 'requestable': Android's status after a first refusal or an expired one-time permission. */
+type PermissionStatus = 'granted' | 'undetermined' | 'denied' | 'requestable';
 
-function createPermission(status: PermissionStatus): { status: string; granted: boolean } {
-  return { status, granted: status === 'granted' };
+function createPermission(status: PermissionStatus) {
+  return {
+    status: status === 'requestable' ? 'denied' : status,
+    granted: status === 'granted',
+    canAskAgain: status !== 'denied',
+  };
 }
 
 /** expo-speech-recognition's native module on a device that has German and the Swift patch. */

@@ -137,11 +137,38 @@ describe('microphone permission', () => {
     expect(recognition.start).not.toHaveBeenCalled();
   });
 
+  it('is requested again after a one-time permission has expired', async () => {
+    recognition.permissionStatus = 'requestable';
+
+    await runAttempt(createDeviceListener());
+
+    expect(recognition.start).toHaveBeenCalledTimes(1);
+  });
+
+  it('stays denied after a refusal although Android allows another request', async () => {
+    recognition.permissionAnswer = 'requestable';
+    const listener = createDeviceListener();
+
+    await runAttempt(listener);
+
+    expect(await listener.getAvailability()).toBe('denied');
+  });
+
+  it('is available once a refused permission is granted in the system settings', async () => {
+    recognition.permissionAnswer = 'requestable';
+    const listener = createDeviceListener();
+    await runAttempt(listener);
+
+    recognition.permissionStatus = 'granted';
+
+    expect(await listener.getAvailability()).toBe('available');
+  });
+
   it('starts nothing when the attempt was stopped during the request', async () => {
     const listener = createDeviceListener();
     recognition.requestMicrophonePermissionsAsync.mockImplementation(async () => {
       listener.stop();
-      return { status: 'granted', granted: true };
+      return { status: 'granted', granted: true, canAskAgain: true };
     });
 
     expect(await runAttempt(listener)).toEqual({ kind: 'silence' });

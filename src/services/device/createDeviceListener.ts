@@ -11,9 +11,10 @@ import {
 
 async function checkAvailability(recognition: RecognitionModule): Promise<ListenerAvailability> {
   if (!(await hasOnDeviceGerman(recognition))) return 'unavailable';
-  const { granted, status } = await recognition.getMicrophonePermissionsAsync();
+  const { granted, canAskAgain } = await recognition.getMicrophonePermissionsAsync();
   if (granted) return 'available';
-  return status === 'undetermined' ? 'undetermined' : 'denied';
+  // Android reports the status 'denied' also for a one-time or unused permission that has expired.
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 /** Fails closed: wherever on-device German cannot be proven, the recogniser never starts. */
@@ -29,9 +30,13 @@ export function createDeviceListener(): Listener {
     if (appState === 'background') wasStartRefused = false;
   });
 
+  // Android allows a second request after a refusal; it is not made before the next app start.
+  let wasPermissionRefused = false;
+
   async function getAvailability(): Promise<ListenerAvailability> {
     if (!recognition || wasStartRefused) return 'unavailable';
-    return checkAvailability(recognition).catch(() => 'unavailable');
+    const availability = await checkAvailability(recognition).catch(() => 'unavailable' as const);
+    return availability === 'undetermined' && wasPermissionRefused ? 'denied' : availability;
   }
 
   async function runAttempt(signal: AbortSignal): Promise<ListenResult> {
@@ -41,6 +46,7 @@ export function createDeviceListener(): Listener {
     if (availability === 'undetermined' && !signal.aborted) {
       // `requestPermissionsAsync` would also ask for the permission that server recognition needs.
       const { granted } = await recognition.requestMicrophonePermissionsAsync();
+      wasPermissionRefused = !granted;
       if (!granted) return { kind: 'denied' };
     }
     if (signal.aborted) return { kind: 'silence' };
