@@ -1,6 +1,6 @@
 import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
 
-import { dependencies } from '../package.json';
+import { dependencies, expo } from '../package.json';
 import { runExpo } from '../scripts/export/runExpo';
 
 interface NativeConfig {
@@ -67,6 +67,12 @@ describe('release configuration', () => {
       key: 'AsyncStorage_db_size_in_MB',
       value: '500',
     });
+  });
+
+  it('compiles the patched AsyncStorage instead of linking a precompiled one', () => {
+    expect(expo.autolinking.ios.buildFromSource).toContain(
+      '@react-native-async-storage/async-storage',
+    );
   });
 
   it('gives iOS a German purpose text for speech input and asks for nothing else', () => {
