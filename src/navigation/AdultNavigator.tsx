@@ -12,6 +12,7 @@ import { ClassOverviewScreen } from '../screens/adult/profiles/ClassOverviewScre
 import { EditProfileScreen } from '../screens/adult/profiles/EditProfileScreen';
 import { ProfileScreen } from '../screens/adult/ProfileScreen';
 import { MAX_ADULT_FONT_SCALE } from '../screens/adult/useAdultLayout';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createNativeStackNavigator<AdultStackParams>();
 
@@ -21,13 +22,15 @@ const Stack = createNativeStackNavigator<AdultStackParams>();
  */
 export function AdultNavigator(): ReactElement {
   const lock = useAdultLockState();
+  const screenOptions = useStackScreenOptions();
   return (
     <MaxFontScaleContext value={MAX_ADULT_FONT_SCALE}>
       <AdultLockContext value={lock}>
         {lock.isLocked && <AdultGateScreen />}
         {lock.wasUnlocked && (
-          <View style={lock.isLocked ? styles.hidden : styles.visible}>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
+          // Without `collapsable`, each lock would detach the native stack from its parent.
+          <View collapsable={false} style={lock.isLocked ? styles.hidden : styles.visible}>
+            <Stack.Navigator screenOptions={screenOptions}>
               <Stack.Screen name="ClassOverview" component={ClassOverviewScreen} />
               <Stack.Screen name="AddProfiles" component={AddProfilesScreen} />
               <Stack.Screen name="EditProfile" component={EditProfileScreen} />

@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { DetectiveSessionScreen } from '../screens/detective/DetectiveSessionScreen';
 import { PracticeSessionScreen } from '../screens/practice/PracticeSessionScreen';
@@ -11,6 +10,7 @@ import { colours } from '../theme/theme';
 import { ActiveProfileProvider } from './ActiveProfileProvider';
 import { AdultNavigator } from './AdultNavigator';
 import { HomeTabs } from './HomeTabs';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -20,10 +20,10 @@ const NAVIGATION_THEME: Theme = {
 };
 
 export function RootNavigator(): ReactElement {
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const screenOptions = useStackScreenOptions();
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />
         <Stack.Group
           // A stroke or a drag that starts near the edge must not swipe the screen away.
