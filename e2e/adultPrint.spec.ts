@@ -54,7 +54,13 @@ test('the fullest Review fits one A4 page', async ({ page }) => {
   review.assessment = { kind: 'patterns', patterns: [firstPattern, ...otherPatterns] };
   review.comparison.result = 'place_value';
   for (const { reversals } of review.trend) reversals.count = reversals.base;
-  await page.setContent(renderReviewPage({ name: 'W'.repeat(20), range: 1_000_000 }, review));
+  await page.setContent(
+    renderReviewPage({
+      profile: { name: 'W'.repeat(20), range: 1_000_000 },
+      review,
+      isComplete: false,
+    }),
+  );
 
   expect(await countPdfPages(page, 'fullest.pdf')).toBe(1);
   expect(await countPdfPages(page, 'fullest-webkit-scale.pdf', WEBKIT_SCALE)).toBe(1);
@@ -63,7 +69,7 @@ test('the fullest Review fits one A4 page', async ({ page }) => {
 test('the Review of each demo child fits one A4 page', async ({ page }) => {
   for (const { name, range = 100, tasks = [] } of createDemoClass(NOW)) {
     const review = reviewTasks(tasks.map((task) => ({ ...task, profileId: name })));
-    await page.setContent(renderReviewPage({ name, range }, review));
+    await page.setContent(renderReviewPage({ profile: { name, range }, review, isComplete: true }));
     expect(await countPdfPages(page, `${name}.pdf`, WEBKIT_SCALE), name).toBe(1);
   }
 });
@@ -71,7 +77,11 @@ test('the Review of each demo child fits one A4 page', async ({ page }) => {
 test('markup in a name stays text', async ({ page }) => {
   const name = '</title><b>Mia & Co';
   await page.setContent(
-    renderReviewPage({ name, range: 100 }, reviewTasks([createPracticeTask()])),
+    renderReviewPage({
+      profile: { name, range: 100 },
+      review: reviewTasks([createPracticeTask()]),
+      isComplete: true,
+    }),
   );
   await expect(page.locator('h1')).toHaveText(name);
   await expect(page).toHaveTitle(`Rückblick: ${name}`);

@@ -63,6 +63,17 @@ test('adding profiles', async ({ page }) => {
   await captureScreen(page, 'adult-add-discard');
 });
 
+for (const [state, names] of Object.entries({ child: LONG_NAME, class: 'Mia, Ben, Elif' })) {
+  test(`next step after adding a ${state}`, async ({ page }) => {
+    await openApp(page);
+    await openAdultArea(page);
+    await tapButton(page, 'Kind anlegen');
+    await getNameField(page).fill(names);
+    await page.getByRole('button', { name: /^(Anlegen|3 Kinder anlegen)$/ }).tap();
+    await captureScreen(page, `adult-overview-new-${state}`);
+  });
+}
+
 test('class of 30', async ({ page }) => {
   const moreChildren = MORE_NAMES.split(' ').map((name) => ({ name }));
   await openApp(page, { profiles: [...createDemoClass(new Date()), ...moreChildren] });
@@ -105,6 +116,12 @@ for (const { name, state, maxPageCount } of REVIEW_STATES) {
     await captureScrolled(page, `adult-review-${state}`, maxPageCount);
   });
 }
+
+test('review: period without tasks', async ({ page }) => {
+  await openDemoChild(page, 'Lina');
+  await tapRadio(page, '7 Tage');
+  await captureScreen(page, 'adult-review-empty-period');
+});
 
 test('review: only Detective', async ({ page }) => {
   await openApp(page, { profiles: [{ name: 'Mia', tasks: [createDetectiveTask()] }] });

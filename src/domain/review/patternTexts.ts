@@ -6,7 +6,7 @@ import type { ReviewTotals } from './reviewTotals';
 
 interface Finding {
   title: string;
-  /** The figure behind a pattern: "In 5 von 18 möglichen Aufgaben (28 %)". */
+  /** The figure behind a pattern: "In 5 von 18 möglichen Fällen (28 %)". */
   evidence?: string;
   hint: string;
 }
@@ -38,7 +38,7 @@ const PATTERN_TEXTS: Record<Pattern, Finding> = {
     hint: '„Vierzehn“ und „vierzig“ unterscheiden sich erst am Wortende. Sprechen Sie solche Paare deutlich vor und lassen Sie beide Zahlen legen: ein Zehner und vier Einer oder vier Zehner. Prüfen Sie auch, ob das Kind den Unterschied in ruhiger Umgebung hört.',
   },
   zero_added: {
-    title: 'Schreibt Nullen zu viel',
+    title: 'Schreibt zu viele Nullen',
     hint: 'Das Kind schreibt die Teile der Zahl hintereinander, etwa 20010 für 210. Legen Sie die Karte 10 auf die Karte 200, sodass die rechten Ränder übereinanderliegen. So sieht es, dass jede Stelle genau eine Ziffer bekommt.',
   },
   zero_omitted: {
@@ -73,7 +73,7 @@ export function getAssessmentTitle(assessment: Assessment): string {
 }
 
 function formatEvidence(pattern: Pattern, ratio: Ratio): string {
-  const baseName = pattern === 'units_first' ? 'richtig gelösten Diktaten' : 'möglichen Aufgaben';
+  const baseName = pattern === 'units_first' ? 'richtig gelösten Diktaten' : 'möglichen Fällen';
   return `In ${formatRatio(ratio)} ${baseName} (${formatPercent(ratio)})`;
 }
 

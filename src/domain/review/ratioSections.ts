@@ -29,7 +29,7 @@ const DETECTIVE_ERROR_LABELS: Record<PairType, string> = {
 };
 
 const COMPARISON_NOTES: Record<ComparisonResult, string> = {
-  too_few_tasks: 'Für den Vergleich braucht es auf beiden Seiten mindestens zehn Aufgaben.',
+  too_few_tasks: 'Für den Vergleich braucht es jeweils mindestens zehn mögliche Fälle.',
   few_reversals: 'Zahlendreher häufen sich weder mit Zahlwörtern noch mit Material.',
   language: 'Dreher häufen sich nur mit Zahlwörtern. Das deutet auf die Sprache als Ursache hin.',
   place_value:

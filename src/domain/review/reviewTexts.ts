@@ -5,14 +5,16 @@ import type { ReviewPeriod } from './reviewPeriod';
 /** The wording that the Review screen and the printed page share. */
 export const REVIEW_TEXTS = {
   errorsByDirection: 'Fehler nach Übung',
-  errorsByDirectionNote: 'Fehler von möglichen Aufgaben. „–“: Der Fehler war nicht möglich.',
+  errorsByDirectionNote: 'Es zählen nur Aufgaben, in denen der Fehler möglich war („–“: keine).',
   notPractised: 'Nicht geübt',
   missedNumbers: 'Häufig verfehlt',
   noMissedNumbers: 'Keine Zahl verfehlt.',
   hundredChart: 'Hundertertafel',
   trend: 'Zahlendreher pro Woche',
-  trendNote: 'Dreher von möglichen Aufgaben, je Übungswoche ab Montag.',
+  trendNote: 'Unter jeder Säule: Wochenbeginn und Dreher/mögliche Fälle.',
   noTrend: 'Noch keine Aufgabe, in der ein Zahlendreher möglich war.',
+  incompleteHistory:
+    'Ein Teil der gespeicherten Aufgaben lässt sich nicht lesen und fehlt in diesem Rückblick.',
 } as const;
 
 export const PERIOD_LABELS: Record<ReviewPeriod, string> = {

@@ -7,12 +7,18 @@ import { spacing } from '../../theme/theme';
 
 interface SectionCardProps {
   title: string;
+  /** Grows to the height of the neighbouring column. */
+  fillsColumn?: boolean;
   children: ReactNode;
 }
 
-export function SectionCard({ title, children }: SectionCardProps): ReactElement {
+export function SectionCard({
+  title,
+  fillsColumn = false,
+  children,
+}: SectionCardProps): ReactElement {
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, fillsColumn && styles.filled]}>
       <Text role="heading" variant="eyebrow">
         {title}
       </Text>
@@ -23,4 +29,5 @@ export function SectionCard({ title, children }: SectionCardProps): ReactElement
 
 const styles = StyleSheet.create({
   card: { padding: spacing.lg, gap: spacing.md },
+  filled: { flexGrow: 1 },
 });

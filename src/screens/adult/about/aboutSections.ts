@@ -1,7 +1,6 @@
 import { DIRECTION_LABELS } from '../../../domain/practice/direction';
-import { HELP_LEVELS } from '../../../domain/practice/task';
 import { DISCLAIMER } from '../../../domain/review/patternTexts';
-import { HELP_MODE_DESCRIPTIONS } from '../helpDescriptions';
+import { HELP_LEVELS_DESCRIPTION, HELP_MODE_DESCRIPTIONS } from '../helpDescriptions';
 
 interface AboutEntry {
   heading: string;
@@ -40,7 +39,7 @@ export const HELP_SECTION: AboutSection = {
   entries: [
     {
       heading: 'Drei Stufen',
-      text: HELP_LEVELS.map((level) => HELP_MODE_DESCRIPTIONS[level]).join('\n'),
+      text: HELP_LEVELS_DESCRIPTION,
     },
     { heading: 'Automatisch', text: HELP_MODE_DESCRIPTIONS.auto },
     {
@@ -58,7 +57,7 @@ export const DATA_SECTION: AboutSection = {
       text: 'Name, Farbe und Einstellungen jedes Kindes sowie jede gelöste Aufgabe mit Antwort, Schreibfolge, Dauer und Zeitpunkt. Stimme und Handschrift werden auf dem Gerät erkannt und nicht gespeichert.',
     },
     {
-      heading: 'Wo es liegt',
+      heading: 'Wo die Daten liegen',
       text: 'Nur auf diesem Gerät. Zahlenkauz nutzt kein Internet und hat keine Werbung, keine Anmeldung und kein Tracking. Wer ein Profil oder die App löscht, löscht auch die Daten. Eine Sicherung gibt es nicht.',
     },
   ],
@@ -69,17 +68,17 @@ export const RESEARCH_SECTION: AboutSection = {
   entries: [
     {
       heading: 'Dreher sind häufig',
-      text: 'Im Zahlendiktat machen deutschsprachige Kinder deutlich mehr Fehler als japanische. Die größte Gruppe sind Zahlendreher.',
+      text: 'In einem Zahlendiktat machten deutschsprachige Kinder deutlich mehr Fehler als japanische. Ihre häufigsten Fehler waren Zahlendreher.',
       source: 'Moeller, Zuber, Olsen, Nuerk & Willmes 2015, doi:10.3389/fpsyg.2015.00740',
     },
     {
       heading: 'Die Sprache spielt mit',
-      text: 'Das Tschechische kennt beide Wortfolgen. Bei Siebenjährigen war mit verdrehten Zahlwörtern etwa jeder zweite Fehler ein Dreher, mit unverdrehten fast keiner.',
+      text: 'Das Tschechische kennt beide Wortfolgen. Bei Siebenjährigen enthielt mit verdrehten Zahlwörtern etwa jeder zweite Fehler einen Dreher, mit unverdrehten fast keiner.',
       source: 'Pixner u. a. 2011, doi:10.1016/j.ridd.2011.06.004',
     },
     {
       heading: 'Ein Dreher allein sagt wenig',
-      text: 'Das Stellenwertverständnis hatte nur einen kleinen Einfluss auf Dreher. Deshalb stellt der Rückblick Wort- und Materialaufgaben nebeneinander.',
+      text: 'Bei Kindern der 2. und 3. Klasse hatte das Verständnis der Stellenwerte nur einen kleinen Einfluss auf Dreher. Deshalb stellt der Rückblick Wort- und Materialaufgaben nebeneinander.',
       source: 'Herzog & Fritz 2022, doi:10.3389/feduc.2021.642153',
     },
     {
@@ -89,7 +88,7 @@ export const RESEARCH_SECTION: AboutSection = {
     },
     {
       heading: DISCLAIMER,
-      text: 'Keine dieser Studien hat Zahlenkauz untersucht. Die Hinweise im Rückblick sind nicht fachlich begutachtet, und eine Rechenschwäche kann die App nicht feststellen.',
+      text: 'Die Angaben folgen den Kurzfassungen der Studien. Keine von ihnen hat Zahlenkauz untersucht. Die Hinweise im Rückblick sind nicht fachlich begutachtet, und eine Rechenschwäche kann die App nicht feststellen.',
     },
   ],
 };
@@ -112,7 +111,7 @@ export const CREDITS_SECTION: AboutSection = {
       heading: 'Handschrift',
       text: 'Die Ziffernerkennung wurde mit veränderten Auszügen aus drei Datensammlungen trainiert. Dank an alle, die sie geschrieben, gesammelt und beschriftet haben.',
       source: [
-        `E. Alpaydin, F. Alimoglu: Pen-Based Recognition of Handwritten Digits. UCI Machine Learning Repository, doi:10.24432/C5MG6K. ${CC_BY_LICENCE}.`,
+        `E. Alpaydin, F. Alimoglu (Boğaziçi University): Pen-Based Recognition of Handwritten Digits. UCI Machine Learning Repository, doi:10.24432/C5MG6K. ${CC_BY_LICENCE}.`,
         `F. Prat, M. J. Castro, D. Llorens, A. Marzal, J. M. Vilar: UJI Pen Characters (Version 2). UCI Machine Learning Repository, doi:10.24432/C5FG8S. ${CC_BY_LICENCE}.`,
         'kensanata und Mitwirkende: Numbers, sortiert von Kento Nishi. CC0 1.0.',
       ].join('\n\n'),

@@ -26,6 +26,7 @@ section { margin-top: 12px; }
 .truncated { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
 .figure > * { display: block; white-space: nowrap; }
 .figure > :first-child { font-size: 20px; line-height: 24px; }
+.warning { margin: 4px 0 -6px; font-weight: bold; }
 .findings { padding: 10px 14px; border: 1px solid ${colours.rewardBorder}; border-radius: 12px; background: ${colours.rewardTint}; }
 .findings > * + * { margin-top: 5px; }
 .findings h2 { margin: 0; }

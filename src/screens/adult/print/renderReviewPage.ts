@@ -16,6 +16,7 @@ import {
 import type { Review } from '../../../domain/review/review';
 import { formatDate } from '../../../domain/review/reviewFormat';
 import { getPeriodStart } from '../../../domain/review/reviewPeriod';
+import { REVIEW_TEXTS } from '../../../domain/review/reviewTexts';
 import { html, type Html } from './html';
 import { PAGE_STYLES } from './pageStyles';
 import {
@@ -27,6 +28,13 @@ import {
 } from './renderSections';
 
 type PrintedProfile = Pick<Profile, 'name' | 'range'>;
+
+interface ReviewPageContent {
+  profile: PrintedProfile;
+  review: Review;
+  /** False where a part of the history could not be read. */
+  isComplete: boolean;
+}
 
 /** More hints would not fit on one page; further patterns are only named. */
 const MAX_HINT_COUNT = 3;
@@ -83,7 +91,7 @@ function renderNotes({ assessment, totals }: Review): Html | false {
 }
 
 /** The Review of one child as a self-contained HTML document that fills one A4 page at most. */
-export function renderReviewPage(profile: PrintedProfile, review: Review): string {
+export function renderReviewPage({ profile, review, isComplete }: ReviewPageContent): string {
   const leftColumn = [
     renderRatioSection(describeErrorTypes(review)),
     renderDirectionErrors(review),
@@ -105,7 +113,9 @@ export function renderReviewPage(profile: PrintedProfile, review: Review): strin
         ${PAGE_STYLES}
       </head>
       <body>
-        ${renderHeader(profile, review)} ${renderFindings(review)}
+        ${renderHeader(profile, review)}
+        ${!isComplete && html`<p class="warning">${REVIEW_TEXTS.incompleteHistory}</p>`}
+        ${renderFindings(review)}
         <div class="columns">
           <div>${leftColumn}</div>
           <div>${rightColumn}</div>

@@ -16,7 +16,7 @@ import type { AdultScreenProps } from '../adultRoutes';
 import { AdultScreenFrame } from '../AdultScreenFrame';
 import { Caption } from '../Caption';
 import { Notice } from '../Notice';
-import { RangeControl } from '../RangeControl';
+import { RangeCard } from '../RangeCard';
 import { SectionCard } from '../SectionCard';
 import { ColourPicker } from './ColourPicker';
 import { formatChildCount } from './formatChildCount';
@@ -30,17 +30,17 @@ function getRotatingColour(profileIndex: number): string {
 export function AddProfilesScreen({ navigation }: AdultScreenProps<'AddProfiles'>): ReactElement {
   const profiles = useProfileStore((state) => state.profiles);
   const addProfiles = useProfileStore((state) => state.addProfiles);
-  const [text, setText] = useState('');
+  const [nameListText, setNameListText] = useState('');
   const [colour, setColour] = useState(getRotatingColour(profiles.length));
   const [range, setRange] = useState(DEFAULT_SETTINGS.range);
   const [addedCount, setAddedCount] = useState(0);
 
   const { acceptedNames, refusedNames } = checkNameList(
-    text,
+    nameListText,
     profiles.map((profile) => profile.name),
   );
   const isList = acceptedNames.length > 1;
-  const { discardSheet, allowLeaving } = useDiscardQuestion(text.trim() !== '');
+  const { discardSheet, allowLeaving } = useDiscardQuestion(nameListText.trim() !== '');
 
   function saveProfiles(): void {
     addProfiles(
@@ -51,7 +51,7 @@ export function AddProfilesScreen({ navigation }: AdultScreenProps<'AddProfiles'
       })),
     );
     // The refused names stay in the field, to be corrected.
-    setText(refusedNames.map(({ name }) => name).join('\n'));
+    setNameListText(refusedNames.map(({ name }) => name).join('\n'));
     if (refusedNames.length > 0) return setAddedCount(addedCount + acceptedNames.length);
     allowLeaving();
     navigation.goBack();
@@ -70,7 +70,13 @@ export function AddProfilesScreen({ navigation }: AdultScreenProps<'AddProfiles'
       }
     >
       <SectionCard title={NAME_FIELD_LABEL}>
-        <NameField autoFocus multiline value={text} onChangeText={setText} />
+        <NameField
+          autoFocus
+          multiline
+          placeholder="zum Beispiel Mia"
+          value={nameListText}
+          onChangeText={setNameListText}
+        />
         {addedCount > 0 && (
           <Notice
             icon="checkmark-circle"
@@ -90,14 +96,12 @@ export function AddProfilesScreen({ navigation }: AdultScreenProps<'AddProfiles'
           </View>
         ) : (
           <Caption>
-            Für eine ganze Klasse fügen Sie eine Liste ein: ein Name pro Zeile oder mit Kommas
+            Für eine ganze Klasse fügen Sie eine Liste ein: ein Name pro Zeile oder durch Kommas
             getrennt.
           </Caption>
         )}
       </SectionCard>
-      <SectionCard title="Zahlenraum">
-        <RangeControl range={range} onChange={setRange} />
-      </SectionCard>
+      <RangeCard range={range} onChange={setRange} />
       <SectionCard title="Farbe">
         {isList ? (
           <Caption>Die Farben werden reihum verteilt. Sie können sie später ändern.</Caption>

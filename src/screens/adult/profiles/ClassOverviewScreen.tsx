@@ -15,6 +15,7 @@ import { Caption } from '../Caption';
 import { EmptyState } from '../EmptyState';
 import { PendingWritesNotice } from '../PendingWritesNotice';
 import { formatChildCount } from './formatChildCount';
+import { NextStepCard } from './NextStepCard';
 import { ProfileRow } from './ProfileRow';
 
 const ORDER_OPTIONS = [
@@ -35,6 +36,9 @@ export function ClassOverviewScreen({
   useEffect(() => void loadAllStats(), [loadAllStats]);
 
   const sortedProfiles = sortProfiles(profiles, statsByProfileId, order);
+  const isBeforeFirstPractice =
+    profiles.length > 0 &&
+    profiles.every(({ id }) => statsByProfileId[id]?.lastPracticeAt === null);
 
   return (
     <AdultScreenFrame
@@ -51,11 +55,13 @@ export function ClassOverviewScreen({
         <Button
           label="Kind anlegen"
           icon="person-add"
+          variant={isBeforeFirstPractice ? 'secondary' : 'primary'}
           onPress={() => navigation.navigate('AddProfiles')}
         />
       }
     >
       <PendingWritesNotice />
+      {isBeforeFirstPractice && <NextStepCard profiles={profiles} />}
       {profiles.length === 0 ? (
         <EmptyState
           title="Willkommen!"
@@ -69,7 +75,7 @@ export function ClassOverviewScreen({
             </Text>
             <Caption>Tippen Sie auf ein Kind für Rückblick und Einstellungen.</Caption>
           </View>
-          {profiles.length >= MIN_SORTABLE_PROFILE_COUNT && (
+          {profiles.length >= MIN_SORTABLE_PROFILE_COUNT && !isBeforeFirstPractice && (
             <SegmentedControl
               label="Sortierung"
               options={ORDER_OPTIONS}
@@ -88,7 +94,7 @@ export function ClassOverviewScreen({
               />
             ))}
           </View>
-          <Caption isCentred>{DISCLAIMER}</Caption>
+          {!isBeforeFirstPractice && <Caption isCentred>{DISCLAIMER}</Caption>}
         </>
       )}
     </AdultScreenFrame>

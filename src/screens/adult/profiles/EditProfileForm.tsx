@@ -1,4 +1,4 @@
-import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -11,19 +11,21 @@ import { AdultScreenFrame } from '../AdultScreenFrame';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { Notice } from '../Notice';
 import { SectionCard } from '../SectionCard';
+import { useLeaveAdultArea } from '../useLeaveAdultArea';
 import { ColourPicker } from './ColourPicker';
 import { NAME_FIELD_LABEL, NameField } from './NameField';
 import { useDiscardQuestion } from './useDiscardQuestion';
 
 export function EditProfileForm({ profile }: { profile: Profile }): ReactElement {
   const navigation = useNavigation();
+  const { openPicker } = useLeaveAdultArea();
   const { profileStore } = useStores();
   const profiles = useProfileStore((state) => state.profiles);
-  const [text, setText] = useState(profile.name);
+  const [nameText, setNameText] = useState(profile.name);
   const [colour, setColour] = useState(profile.colour);
   const [isDeletionRequested, setIsDeletionRequested] = useState(false);
 
-  const name = cleanName(text);
+  const name = cleanName(nameText);
   const otherNames = profiles.filter(({ id }) => id !== profile.id).map((other) => other.name);
   const problem = findNameProblem(name, otherNames.map(getNameKey));
   const { discardSheet, allowLeaving } = useDiscardQuestion(
@@ -46,9 +48,7 @@ export function EditProfileForm({ profile }: { profile: Profile }): ReactElement
     const { activeProfileId, deleteProfile } = profileStore.getState();
     allowLeaving();
     if (profile.id === activeProfileId) {
-      navigation
-        .getParent()
-        ?.dispatch(CommonActions.reset({ routes: [{ name: 'ProfilePicker' }] }));
+      openPicker();
     } else {
       navigation.dispatch(StackActions.popToTop());
     }
@@ -68,7 +68,7 @@ export function EditProfileForm({ profile }: { profile: Profile }): ReactElement
       }
     >
       <SectionCard title={NAME_FIELD_LABEL}>
-        <NameField value={text} returnKeyType="done" onChangeText={setText} />
+        <NameField value={nameText} returnKeyType="done" onChangeText={setNameText} />
         {problem && (
           <Notice
             icon="alert-circle-outline"

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createDemoClass } from '../../../../dev/demoClass';
 import { createMemoryStore, isWrite } from '../../../../test/createMemoryStore';
 import { openAdultArea, passAdultGate } from '../../../../test/passAdultGate';
+import { createPracticeTask } from '../../../../test/practiceFixtures';
 import { pressControl, renderApp, renderHome } from '../../../../test/renderApp';
 
 function getNameField() {
@@ -79,28 +80,70 @@ describe('adding', () => {
     expect(screen.getByText('1 Kind angelegt.')).toBeOnTheScreen();
   });
 
-  test('going back keeps a typed name unless it is discarded', async () => {
+  test('"Weiter bearbeiten" keeps a typed name', async () => {
     await openOverview();
     await typeNewNames('Mia');
     await pressControl('Zurück');
     await pressControl('Weiter bearbeiten');
     expect(getNameField()).toHaveDisplayValue('Mia');
+  });
 
+  test('"Verwerfen" drops a typed name', async () => {
+    await openOverview();
+    await typeNewNames('Mia');
     await pressControl('Zurück');
     await pressControl('Verwerfen');
     expect(screen.getByText('Willkommen!')).toBeOnTheScreen();
   });
 });
 
+describe('next step', () => {
+  test('the first child starts on Home', async () => {
+    await openOverview();
+    await typeNewNames('Mia');
+    await pressControl('Anlegen');
+    await pressControl('Mit Mia starten');
+    expect(screen.getByRole('tab', { name: 'Üben' })).toBeOnTheScreen();
+  });
+
+  test('starting locks the Adult area', async () => {
+    await openOverview(['Mia']);
+    await pressControl('Mit Mia starten');
+    await pressControl('Erwachsene', 'tab');
+    expect(screen.getByText('Bitte lösen Sie die Aufgabe.')).toBeOnTheScreen();
+  });
+
+  test('a class starts on the picker', async () => {
+    await openOverview(['Mia', 'Ben']);
+    await pressControl('Namen zeigen');
+    expect(screen.getByText('Wer übt heute?')).toBeOnTheScreen();
+  });
+
+  test('none is offered once a child has practised', async () => {
+    await renderApp({
+      profiles: [{ name: 'Mia', tasks: [createPracticeTask()] }, { name: 'Ben' }],
+    });
+    await openAdultArea();
+    expect(screen.queryByText('Alles bereit!')).toBeNull();
+  });
+});
+
 describe('editing', () => {
-  test('a new name and colour are saved', async () => {
+  test('a new name is saved without extra spaces', async () => {
     await openOverview(['Mia']);
     await pressControl('Mia bearbeiten');
     fireEvent.changeText(getNameField(), ' Mia  B. ');
+    await pressControl('Speichern');
+    expect(screen.getByRole('button', { name: 'Mia B. bearbeiten' })).toBeOnTheScreen();
+  });
+
+  test('a new colour is saved', async () => {
+    await openOverview(['Mia']);
+    await pressControl('Mia bearbeiten');
     await pressControl('Lila', 'radio');
     await pressControl('Speichern');
 
-    await pressControl('Mia B. bearbeiten');
+    await pressControl('Mia bearbeiten');
     expect(screen.getByRole('radio', { name: 'Lila' })).toBeChecked();
   });
 

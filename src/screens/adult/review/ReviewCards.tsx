@@ -9,6 +9,7 @@ import {
 import type { Review } from '../../../domain/review/review';
 import { CardColumns } from '../CardColumns';
 import { DirectionErrorsCard } from './DirectionErrorsCard';
+import { ErrorTypesCard } from './ErrorTypesCard';
 import { FindingsCard } from './FindingsCard';
 import { HundredChartCard } from './HundredChartCard';
 import { KeyFigures } from './KeyFigures';
@@ -21,14 +22,20 @@ export function ReviewCards({ review }: { review: Review }): ReactElement {
   const detectiveCard = <RatioSectionCard section={describeDetective(review)} />;
   const hasPracticeTasks = review.totals.correct.base > 0;
   if (!hasPracticeTasks) return <CardColumns left={findingsCard} right={detectiveCard} />;
+  const hasErrors = review.missedNumbers.length > 0;
   return (
     <>
       <KeyFigures review={review} />
+      {hasErrors && (
+        <CardColumns
+          left={<ErrorTypesCard section={describeErrorTypes(review)} />}
+          right={<MissedNumbersCard missedNumbers={review.missedNumbers} />}
+        />
+      )}
       <CardColumns
         left={
           <>
             {findingsCard}
-            <RatioSectionCard section={describeErrorTypes(review)} />
             <DirectionErrorsCard errorsByDirection={review.errorsByDirection} />
             <RatioSectionCard section={describeComparison(review)} />
           </>
@@ -36,7 +43,6 @@ export function ReviewCards({ review }: { review: Review }): ReactElement {
         right={
           <>
             <TrendCard weeks={review.trend} />
-            <MissedNumbersCard missedNumbers={review.missedNumbers} />
             <HundredChartCard cells={review.hundredChart} />
             <RatioSectionCard section={describeWritingOrder(review)} />
             {detectiveCard}

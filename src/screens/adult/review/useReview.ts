@@ -9,22 +9,23 @@ import {
 import type { ReviewPeriod } from '../../../domain/review/reviewPeriod';
 import { useProfileStore } from '../../../hooks/useStores';
 
-interface LoadedReview {
-  review: Review;
+interface ReviewResult {
+  /** Null while the history is read. */
+  review: Review | null;
   /** False where a part of the history could not be read. */
   isComplete: boolean;
 }
 
-interface ReviewQuery {
-  /** Null while the history is read. */
-  loaded: LoadedReview | null;
-  reload: () => void;
+interface ReviewQuery extends ReviewResult {
+  reloadReview: () => void;
 }
+
+const PENDING_RESULT: ReviewResult = { review: null, isComplete: true };
 
 export function useReview(profileId: string, period: ReviewPeriod): ReviewQuery {
   const readTasks = useProfileStore((state) => state.readTasks);
-  const [loaded, setLoaded] = useState<LoadedReview | null>(null);
-  const isCurrent = loaded?.review.period === period;
+  const [result, setResult] = useState(PENDING_RESULT);
+  const isCurrent = result.review?.period === period;
 
   useEffect(() => {
     if (isCurrent) return;
@@ -32,7 +33,7 @@ export function useReview(profileId: string, period: ReviewPeriod): ReviewQuery 
     const tally = createReviewTally(period, new Date());
     void readTasks(profileId, (tasks) => addTasksToTally(tally, tasks), tally.since).then(
       ({ isComplete }) => {
-        if (!isCancelled) setLoaded({ review: createReview(tally), isComplete });
+        if (!isCancelled) setResult({ review: createReview(tally), isComplete });
       },
     );
     return () => {
@@ -40,5 +41,8 @@ export function useReview(profileId: string, period: ReviewPeriod): ReviewQuery 
     };
   }, [isCurrent, period, profileId, readTasks]);
 
-  return { loaded: isCurrent ? loaded : null, reload: () => setLoaded(null) };
+  return {
+    ...(isCurrent ? result : PENDING_RESULT),
+    reloadReview: () => setResult(PENDING_RESULT),
+  };
 }

@@ -5,11 +5,10 @@ import { HelpModeControl } from '../../../components/HelpModeControl';
 import { Chip } from '../../../components/ui/Chip';
 import { Text } from '../../../components/ui/Text';
 import { DIRECTION_LABELS, DIRECTIONS } from '../../../domain/practice/direction';
-import { HELP_LEVELS } from '../../../domain/practice/task';
 import { useProfileStore } from '../../../hooks/useStores';
 import { spacing } from '../../../theme/theme';
 import { Caption } from '../Caption';
-import { HELP_MODE_DESCRIPTIONS } from '../helpDescriptions';
+import { HELP_LEVELS_DESCRIPTION, HELP_MODE_DESCRIPTIONS } from '../helpDescriptions';
 import { Notice } from '../Notice';
 import { SectionCard } from '../SectionCard';
 import type { SettingProps } from './settingProps';
@@ -26,6 +25,7 @@ export function HelpCard({ profile, onChange }: SettingProps): ReactElement {
       {profile.helpMode === 'auto' && helpStates && (
         <>
           <View style={styles.levels}>
+            <Text variant="label">Aktuelle Stufen</Text>
             {DIRECTIONS.map((direction) => (
               <View key={direction} accessible style={styles.row}>
                 <Text style={styles.direction}>{DIRECTION_LABELS[direction]}</Text>
@@ -36,7 +36,7 @@ export function HelpCard({ profile, onChange }: SettingProps): ReactElement {
           <Notice
             icon="information-circle-outline"
             tone="plain"
-            message={HELP_LEVELS.map((level) => HELP_MODE_DESCRIPTIONS[level]).join('\n')}
+            message={HELP_LEVELS_DESCRIPTION}
           />
         </>
       )}

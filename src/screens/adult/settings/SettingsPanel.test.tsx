@@ -5,6 +5,7 @@ import { createSimulatedListener } from '../../../../dev/listener/createSimulate
 import type { ProfileSeed } from '../../../../dev/seedProfiles';
 import { openAdultArea, openProfile } from '../../../../test/passAdultGate';
 import { advanceTime, pressControl, renderApp } from '../../../../test/renderApp';
+import type { KeyValueStore } from '../../../services/keyValueStore';
 import type { Services } from '../../../services/services';
 import { createProfileStore } from '../../../stores/profileStore';
 
@@ -16,26 +17,33 @@ async function openSettings(seed: Partial<ProfileSeed> = {}, services?: Partial<
   return app;
 }
 
-test('every change is stored at once', async () => {
-  const { keyValueStore } = await openSettings();
-  await pressControl('1 Mio.', 'radio');
-  await pressControl('2', 'radio');
-  await pressControl('Vorlesen', 'checkbox');
-  await pressControl('Mischen', 'switch');
-  await pressControl('Mikrofon', 'switch');
-  fireEvent(screen.getByLabelText('Sprechtempo'), 'valueChange', Math.fround(0.7));
+async function readStoredProfile(keyValueStore: KeyValueStore) {
   await advanceTime();
-
   const restartedStore = createProfileStore(keyValueStore);
   await restartedStore.getState().loadProfiles();
-  expect(restartedStore.getState().profiles[0]).toMatchObject({
-    range: 1_000_000,
-    helpMode: 2,
-    directions: ['hear_write', 'build_word', 'identify_material', 'build_material'],
-    mixDirections: false,
-    micEnabled: false,
-    speechRate: 0.7,
-  });
+  return restartedStore.getState().profiles[0];
+}
+
+test.each([
+  ['1 Mio.', 'radio', { range: 1_000_000 }],
+  ['2', 'radio', { helpMode: 2 }],
+  [
+    'Vorlesen',
+    'checkbox',
+    { directions: ['hear_write', 'build_word', 'identify_material', 'build_material'] },
+  ],
+  ['Mischen', 'switch', { mixDirections: false }],
+  ['Mikrofon', 'switch', { micEnabled: false }],
+] as const)('a tap on "%s" is stored at once', async (label, role, expectedSettings) => {
+  const { keyValueStore } = await openSettings();
+  await pressControl(label, role);
+  expect(await readStoredProfile(keyValueStore)).toMatchObject(expectedSettings);
+});
+
+test('the speech rate is stored rounded to a tenth', async () => {
+  const { keyValueStore } = await openSettings();
+  fireEvent(screen.getByLabelText('Sprechtempo'), 'valueChange', Math.fround(0.7));
+  expect(await readStoredProfile(keyValueStore)).toMatchObject({ speechRate: 0.7 });
 });
 
 test('the last direction cannot be switched off', async () => {

@@ -4,7 +4,7 @@ import type { Profile, ProfileSettings } from '../../../domain/profiles/profile'
 import { useProfileStore } from '../../../hooks/useStores';
 import { Caption } from '../Caption';
 import { CardColumns } from '../CardColumns';
-import { RangeControl } from '../RangeControl';
+import { RangeCard } from '../RangeCard';
 import { SectionCard } from '../SectionCard';
 import { DirectionsCard } from './DirectionsCard';
 import { HelpCard } from './HelpCard';
@@ -21,9 +21,7 @@ export function SettingsPanel({ profile }: { profile: Profile }): ReactElement {
       <CardColumns
         left={
           <>
-            <SectionCard title="Zahlenraum">
-              <RangeControl range={profile.range} onChange={(range) => changeSettings({ range })} />
-            </SectionCard>
+            <RangeCard range={profile.range} onChange={(range) => changeSettings({ range })} />
             <HelpCard {...settingProps} />
           </>
         }

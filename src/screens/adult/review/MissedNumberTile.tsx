@@ -8,55 +8,49 @@ import type { MissedNumber } from '../../../domain/review/missedNumbers';
 import { formatAnswer, formatRatio } from '../../../domain/review/reviewFormat';
 import { colours, fonts, radii, spacing } from '../../../theme/theme';
 import { Caption } from '../Caption';
+import { MAX_TITLE_FONT_SCALE } from '../useAdultLayout';
 
-export function MissedNumberRow({
-  number,
-  misses,
-  answer,
-  answerCount,
-}: MissedNumber): ReactElement {
+interface MissedNumberTileProps {
+  missedNumber: MissedNumber;
+  isHalfWidth: boolean;
+}
+
+export function MissedNumberTile({
+  missedNumber: { number, misses, answer, answerCount },
+  isHalfWidth,
+}: MissedNumberTileProps): ReactElement {
   const missText = `${formatRatio(misses)} falsch`;
+  const numberProps = { style: styles.number, maxFontSizeMultiplier: MAX_TITLE_FONT_SCALE };
   return (
     <View
       accessible
       role="group"
       aria-label={`${number}: ${missText}, ${answerCount}-mal als ${answer}`}
-      style={styles.row}
+      style={[styles.tile, isHalfWidth && styles.halfTile]}
     >
       <View style={styles.pair}>
-        <Text style={styles.number}>{formatDigits(number)}</Text>
+        <Text {...numberProps}>{formatDigits(number)}</Text>
         <Icon name="arrow-forward" size={14} colour={colours.textSecondary} />
-        <Text colour={colours.rewardText} style={styles.number}>
+        <Text colour={colours.rewardText} {...numberProps}>
           {formatAnswer(answer)}
         </Text>
-        <Text variant="smallLabel" style={styles.answerCount}>
-          {answerCount}×
-        </Text>
+        <Text variant="smallLabel">{answerCount}×</Text>
       </View>
-      <Caption>{missText}</Caption>
+      <Caption style={styles.misses}>{missText}</Caption>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
+  tile: {
+    width: '100%',
     paddingHorizontal: 10,
-    paddingVertical: 6,
+    paddingVertical: spacing.xs,
     borderRadius: radii.small,
     backgroundColor: colours.inset,
   },
-  pair: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-  },
+  halfTile: { width: '49%' },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   number: { flexShrink: 1, fontFamily: fonts.school, fontSize: 20, lineHeight: 26 },
-  answerCount: { marginLeft: 2 },
+  misses: { fontSize: 12, lineHeight: 16 },
 });
