@@ -17,24 +17,24 @@ import { salvageFields, salvageItems, type ValueFormat } from './valueFormat';
 /** Keeps a profile with an unreadable name on the picker, so that an adult can rename it. */
 export const FALLBACK_PROFILE_NAME = 'Ohne Namen';
 
-export interface ProfileIndex {
+interface ProfileIndex {
   profileIds: string[];
   /** Profiles whose keys are still to be removed. */
   deletedProfileIds: string[];
 }
 
-export interface StatsValue {
+interface StatsValue {
   stats: ProfileStats;
   /** Tasks that `stats` counts and that may not have reached the task log. */
   journal: Task[];
 }
 
 /** The head or one page of a record log. */
-export interface LogPage<R> {
+interface LogPage<R> {
   records: R[];
 }
 
-export interface LogHead<R> extends LogPage<R> {
+interface LogHead<R> extends LogPage<R> {
   /** The latest timestamp in each page, by key. A page without an entry is always read. */
   pageEndTimes: Record<string, string>;
 }

@@ -109,14 +109,15 @@ export function createProfileRepository(
     addTasks,
     readTasks,
 
-    // The stats go before the log: one write stores a task's counts and, in the journal, the task.
+    // The write of the stats commits a task: it stores its counts and, in the journal, the task.
+    // The repeat items go before it, so that no stored error lacks its repeat.
     save: () =>
       runWrites([
         profileValue.save,
+        repeatValue.save,
         statsValue.save,
         saveTaskLog,
         sessionLog.save,
-        repeatValue.save,
       ]),
   };
 }

@@ -3,7 +3,7 @@ import { createBackupKey } from './keys';
 import { decodeValue, encodeValue, type ValueFormat } from './valueFormat';
 
 /** The value of one key, with its unsaved changes. It never overwrites what it has not read. */
-export interface StoredValue<T> {
+interface StoredValue<T> {
   /** The stored value with every change applied. The empty value stands in until it is read. */
   getValue(): T;
   /** Reads the key unless it is known already. Resolves to whether the stored value is intact. */

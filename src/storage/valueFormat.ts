@@ -11,7 +11,7 @@ export interface ValueFormat<T extends object> {
   salvage(fields: Fields): T;
 }
 
-export type DecodedValue<T> = { status: 'valid' | 'malformed'; value: T } | { status: 'newer' };
+type DecodedValue<T> = { status: 'valid' | 'malformed'; value: T } | { status: 'newer' };
 
 function isObject(data: unknown): data is Fields {
   return typeof data === 'object' && data !== null;

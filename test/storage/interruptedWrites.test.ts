@@ -114,6 +114,25 @@ describe.each([
   });
 });
 
+test('a stop at any write of a wrong answer leaves no stored task without its repeat', async () => {
+  const { entries, benId } = await seedMiaAndBen(0);
+  const app = await startApp(createMemoryStore(entries), benId);
+  const sessionStore = createSessionStore({ ...app, random: createSeededRandom(1) });
+  sessionStore.getState().startPractice(DEFAULT_SETTINGS);
+
+  const stopPoints = await collectStopPoints(app, () =>
+    sessionStore.getState().submitAnswer({ answer: '999' }),
+  );
+
+  const tasks = sessionStore.getState().practice?.tasks ?? [];
+  const stopsWithTask = stopPoints.filter((stop) => filterWrittenTasks(tasks, stop).length > 0);
+  expect(stopsWithTask).not.toEqual([]);
+  for (const stopPoint of stopsWithTask) {
+    const restartedApp = await startApp(createMemoryStore(stopPoint), benId);
+    expect(restartedApp.getState().repeatItemsByProfileId[benId]).toHaveLength(1);
+  }
+});
+
 test('a stop at any write of a rollover of the sessions keeps each of them', async () => {
   const { entries, miaId } = await seedMiaAndBen(0);
   const app = await startApp(createMemoryStore(entries), miaId);
