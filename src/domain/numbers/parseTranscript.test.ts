@@ -67,12 +67,19 @@ describe('parseTranscript', () => {
     expect(parseTranscript(transcript)).toBe(expected);
   });
 
-  it.each(['', 'Waschmaschine', 'Klavier', 'Achtung', 'lieben', 'ein Moment', 'und', 'sich'])(
-    'finds no number in "%s"',
-    (transcript) => {
-      expect(parseTranscript(transcript)).toBeNull();
-    },
-  );
+  it.each([
+    '',
+    'Waschmaschine',
+    'Klavier',
+    'Achtung',
+    'Nacht',
+    'lieben',
+    'ein Moment',
+    'und',
+    'sich',
+  ])('finds no number in "%s"', (transcript) => {
+    expect(parseTranscript(transcript)).toBeNull();
+  });
 
   it.each([
     'vier sieben',
@@ -82,6 +89,7 @@ describe('parseTranscript', () => {
     '47 oder 74',
     '47 47',
     '3 10',
+    'zwei elf',
   ])('refuses the two numbers in "%s"', (transcript) => {
     expect(parseTranscript(transcript)).toBeNull();
   });
@@ -114,6 +122,12 @@ describe('parseTranscript', () => {
     'nicht 47',
   ])('does not guess at "%s"', (transcript) => {
     expect(parseTranscript(transcript)).toBeNull();
+  });
+
+  it('refuses any two numbers below 100 in digits', () => {
+    const values = Array.from({ length: 100 }, (_, value) => value);
+    const transcripts = values.flatMap((first) => values.map((second) => `${first} ${second}`));
+    expect(transcripts.filter((transcript) => parseTranscript(transcript) !== null)).toEqual([]);
   });
 
   it('refuses a text that is far longer than an utterance', () => {

@@ -21,7 +21,7 @@ const NUMBER_STEM_PATTERN = /hund[aer]|taus[ae]?n|[mb]ill?i[ao]|mrd|zig|zich|zeh
 const ARTICLES = ['ein', 'eine'];
 const PIECES_AFTER_FACTOR: readonly WordPiece[] = ['und', 'hundert', 'tausend', 'million'];
 /** Fillers that would otherwise split into pieces. */
-const PIECE_HOMOGRAPHS = ['sich'];
+const PIECE_HOMOGRAPHS = ['sich', 'nacht'];
 
 type Token = WordPiece[] | 'filler' | 'invalid';
 

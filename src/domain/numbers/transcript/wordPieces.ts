@@ -3,6 +3,8 @@ const PIECE_SPELLINGS = {
   zig: '(?:t?z|s+)(?:ig|ich|ick?|ik|isch)|zg',
   null: 'null?',
   ein: '[ea]in[se]?',
+  // Before "zwei", whose "zwo" it starts with.
+  zwoelf: 'zw(?:oe|o|e)le?f',
   zwei: 'zw(?:[ea]i|o+|ee)',
   drei: 'dr[ea]i',
   vier: 'vie?r|fie?r|[fv][uo]er(?=t?z)',
@@ -12,8 +14,7 @@ const PIECE_SPELLINGS = {
   acht: 'acht|ach(?=z)',
   neun: 'neun|noin',
   zehn: 'zehe?n|zee?n',
-  elf: '(?:o?e)?lf',
-  zwoelf: 'zw(?:oe|o|e)le?f',
+  elf: 'o?elf',
   zwan: 'zwan',
   hundert: 'hun[dn](?:er[td]|[ae]t)',
   tausend: '[td]au[sz]en[dt]?|tsd',
