@@ -36,7 +36,7 @@ const DAY_MS = 86_400_000;
 const TASK_DURATION_MS = 9000;
 const DETECTIVE_SESSION_INTERVAL = 6;
 /** Every learner but the flawless one also guesses now and then. */
-const SLIP_RATE = 0.04;
+const RANDOM_ERROR_RATE = 0.04;
 
 function simulatePracticeTask(
   { learner, range = 100, helpLevel = 3, directions = DIRECTIONS }: HistoryOptions,
@@ -46,9 +46,10 @@ function simulatePracticeTask(
   const number = drawNumber(random, range, createClassStats(), [0]);
   const direction = drawElement(random, directions);
   const prompt = { number, direction, random };
-  const slips = learner !== LEARNERS.flawless && random() < SLIP_RATE;
+  const isRandomError = learner !== LEARNERS.flawless && random() < RANDOM_ERROR_RATE;
   const typicalAnswer = random() < errorRate ? learner.getWrongAnswer(prompt) : null;
-  const answer = typicalAnswer ?? String(slips ? LEARNERS.guesses.getWrongAnswer(prompt) : number);
+  const answer =
+    typicalAnswer ?? String(isRandomError ? LEARNERS.guesses.getWrongAnswer(prompt) : number);
   const errorType = classifyAnswer(number, answer);
 
   const isDictation = direction === 'hear_write';

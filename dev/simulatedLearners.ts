@@ -1,7 +1,15 @@
 import { findReversedDigits } from '../src/domain/numbers/reversal';
-import { getDigit, listNonzeroPlaceValues } from '../src/domain/numbers/placeValue';
+import {
+  countDigits,
+  getCardValue,
+  listNonzeroPlaceValues,
+} from '../src/domain/numbers/placeValue';
 import { exchangeTeenTy, listTeenTyPairs } from '../src/domain/numbers/teenTy';
-import { isMaterialDirection, type Direction } from '../src/domain/practice/direction';
+import {
+  isAnsweredInWords,
+  isMaterialDirection,
+  type Direction,
+} from '../src/domain/practice/direction';
 import { drawInteger, type RandomSource } from '../src/domain/random';
 
 interface Prompt {
@@ -19,8 +27,7 @@ export interface Learner {
 /** A number word cannot express the leading zero of "04". */
 function reverseNumber({ number, direction }: Prompt): string | null {
   const digits = findReversedDigits(number);
-  const isAnsweredInWords = direction === 'read_aloud' || direction === 'build_word';
-  return isAnsweredInWords && digits?.startsWith('0') ? null : digits;
+  return isAnsweredInWords(direction) && digits?.startsWith('0') ? null : digits;
 }
 
 /** Children with one known pattern each, for the demo class and the tests of the Review. */
@@ -44,7 +51,7 @@ export const LEARNERS = {
     getWrongAnswer: ({ number, direction }) =>
       direction === 'hear_write'
         ? listNonzeroPlaceValues(number)
-            .map((placeValue) => getDigit(number, placeValue) * 10 ** placeValue)
+            .map((placeValue) => getCardValue(number, placeValue))
             .join('')
         : null,
   },
@@ -52,7 +59,7 @@ export const LEARNERS = {
   writesUnitsFirst: { getWrongAnswer: () => null, writesUnitsFirst: true },
   guesses: {
     getWrongAnswer: ({ number, random }) => {
-      const digitCount = String(number).length;
+      const digitCount = countDigits(number);
       return String(drawInteger(random, 10 ** (digitCount - 1), 10 ** digitCount - 1));
     },
   },

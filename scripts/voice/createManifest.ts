@@ -1,3 +1,4 @@
+import { sumValues } from '../../src/domain/math';
 import type { VoiceManifest } from '../../src/services/voice/clip';
 import type { ClipDefinition } from './clipCatalogue';
 
@@ -5,10 +6,6 @@ import type { ClipDefinition } from './clipCatalogue';
 const JOINED_UND_MS = 300;
 /** Around "und", proportional boundaries lie this much later than a forced alignment puts them. */
 const UND_BOUNDARY_CORRECTION_MS = 110;
-
-function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
 
 /** A clip holds no boundaries, so its duration is shared out as its pieces' own clips suggest. */
 function estimateSegmentOffsets(

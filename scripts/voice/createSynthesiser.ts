@@ -13,7 +13,7 @@ const STATUS_IDLE = 200;
 const STATUS_BUSY = 201;
 
 /** Turns text with Pico markup into mono 16-bit samples. */
-export type Synthesiser = (markup: string) => number[];
+type Synthesiser = (markup: string) => number[];
 
 function checkStatus(status: number, expectedStatus = STATUS_OK): void {
   if (status !== expectedStatus) {

@@ -1,5 +1,6 @@
 import { statSync } from 'node:fs';
 
+import { sumValues } from '../../src/domain/math';
 import { MAX_NUMBER } from '../../src/domain/numbers/numberRange';
 import { formatNumberWord } from '../../src/domain/numbers/numberWord';
 import { ALL_SENTENCES } from '../../src/domain/speech/sentences/allSentences';
@@ -45,7 +46,7 @@ describe('voice set (after a failure, run `npm run generate:voice`)', () => {
   it('stays under 12 MB', () => {
     const byteCounts = listClipNames().map((name) => statSync(getClipPath(name)).size);
 
-    expect(byteCounts.reduce((sum, byteCount) => sum + byteCount)).toBeLessThan(MAX_BYTE_COUNT);
+    expect(sumValues(byteCounts)).toBeLessThan(MAX_BYTE_COUNT);
   });
 
   it('gives the synthesiser words, never digits', () => {

@@ -1,3 +1,5 @@
+import { sumValues } from './math';
+
 /** Returns a number in [0, 1), like `Math.random`. */
 export type RandomSource = () => number;
 
@@ -37,7 +39,7 @@ export function drawWeightedElement<T>(
   elements: readonly T[],
   getWeight: (element: T) => number,
 ): T {
-  const totalWeight = elements.reduce((sum, element) => sum + getWeight(element), 0);
+  const totalWeight = sumValues(elements.map(getWeight));
   let remainingWeight = random() * totalWeight;
   for (const [index, element] of elements.entries()) {
     remainingWeight -= getWeight(element);

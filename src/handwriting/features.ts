@@ -1,4 +1,5 @@
 import type { Point } from '../domain/geometry';
+import { clampValue } from '../domain/math';
 import { getBounds, getDistance, getLongerSide, resamplePolyline, type Polyline } from './polyline';
 
 const GRID_SIZE = 8;
@@ -86,8 +87,8 @@ function addToHistogram(
   orientation: number,
   amount: number,
 ): void {
-  const x = Math.min(Math.max(position.x, 0), GRID_SIZE - 1);
-  const y = Math.min(Math.max(position.y, 0), GRID_SIZE - 1);
+  const x = clampValue(position.x, 0, GRID_SIZE - 1);
+  const y = clampValue(position.y, 0, GRID_SIZE - 1);
   const column = Math.min(Math.floor(x), GRID_SIZE - 2);
   const row = Math.min(Math.floor(y), GRID_SIZE - 2);
   const bin = Math.floor(orientation);

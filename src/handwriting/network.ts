@@ -1,3 +1,5 @@
+import { sumValues } from '../domain/math';
+
 /** A fully connected layer as the training script stores it. */
 export interface EncodedLayer {
   /** Base64 of int8 weights, one row of `biases.length` weights per input. */
@@ -58,6 +60,6 @@ export function computeLogits(layers: readonly Layer[], features: ArrayLike<numb
 export function computeSoftmax(logits: readonly number[]): number[] {
   const maxLogit = Math.max(...logits);
   const exponentials = logits.map((logit) => Math.exp(logit - maxLogit));
-  const sum = exponentials.reduce((total, value) => total + value, 0);
+  const sum = sumValues(exponentials);
   return exponentials.map((value) => value / sum);
 }

@@ -16,16 +16,16 @@ function scoreDigit(
   direct: readonly number[],
   reflected: readonly number[],
 ): [upright: number, mirrored: number] {
-  const combine = (first = 0, second = 0): number => Math.log(first * second) / 2;
+  const averageLogs = (first = 0, second = 0): number => Math.log(first * second) / 2;
   const mirroredClass = getMirroredClass(digit);
-  if (mirroredClass === digit) return [combine(direct[digit], reflected[digit]), -Infinity];
+  if (mirroredClass === digit) return [averageLogs(direct[digit], reflected[digit]), -Infinity];
 
   // A plain 1 is upright in both views, so either class of the reflection confirms a 1.
   const anyOne = digit === 1 ? (reflected[1] ?? 0) + (reflected[mirroredClass] ?? 0) : undefined;
   const penalty = MIRROR_PENALTY_BY_DIGIT[digit] ?? MIRROR_PENALTY;
   return [
-    combine(direct[digit], anyOne ?? reflected[mirroredClass]),
-    combine(direct[mirroredClass], anyOne ?? reflected[digit]) - penalty,
+    averageLogs(direct[digit], anyOne ?? reflected[mirroredClass]),
+    averageLogs(direct[mirroredClass], anyOne ?? reflected[digit]) - penalty,
   ];
 }
 

@@ -1,5 +1,6 @@
 import { getCentre, getGap, type Point, type Rect } from '../domain/geometry';
 import type { Stroke } from '../domain/ink/stroke';
+import { sumValues } from '../domain/math';
 import {
   getBounds,
   getLength,
@@ -66,7 +67,7 @@ function estimateDigitHeight(strokes: readonly MeasuredStroke[]): number {
       return { height: bottom - top, length };
     })
     .sort((first, second) => first.height - second.height);
-  let remainingLength = columns.reduce((sum, { length }) => sum + length, 0) * 0.6;
+  let remainingLength = sumValues(columns.map(({ length }) => length)) * 0.6;
   for (const { height, length } of columns) {
     remainingLength -= length;
     if (remainingLength <= 0) return height;

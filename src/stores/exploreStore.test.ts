@@ -4,6 +4,7 @@ import { listCardValues, listOfferedPlaceValues } from '../domain/explore/cardCh
 import { layOutColumns } from '../domain/material/boardLayout';
 import { countScenePieces, positionPieces } from '../domain/material/boardScene';
 import { getMaterialValue, MAX_PIECE_COUNT } from '../domain/material/materialCounts';
+import { sumValues } from '../domain/math';
 import { NUMBER_RANGES, type NumberRange } from '../domain/numbers/numberRange';
 import { formatNumberWord } from '../domain/numbers/numberWord';
 import { parseTranscript } from '../domain/numbers/parseTranscript';
@@ -18,10 +19,6 @@ const ORIGIN = { x: 0, y: 0, width: 10, height: 10 };
 function listVisiblePieces({ scene }: BoardState) {
   const layout = layOutColumns({ width: 288, height: 180 }, countScenePieces(scene));
   return positionPieces(scene, layout).filter(({ mergeIndex }) => mergeIndex === null);
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 function createOperationArbitrary(range: NumberRange): fc.Arbitrary<Operation> {

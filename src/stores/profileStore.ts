@@ -50,7 +50,7 @@ export interface ProfileState {
 export type ProfileStore = StoreApi<ProfileState>;
 
 /** Returns `previous` if it has the same entries, so that its subscribers do not render. */
-function keepIfEqual<T>(previous: T, next: T): T {
+function reuseIfEqual<T>(previous: T, next: T): T {
   return shallow(previous, next) ? previous : next;
 }
 
@@ -83,12 +83,12 @@ export function createProfileStore(keyValueStore: KeyValueStore): ProfileStore {
       );
       const nextState = {
         ...state,
-        profiles: keepIfEqual(state.profiles, profiles),
+        profiles: reuseIfEqual(state.profiles, profiles),
         activeProfileId: profiles.find(({ id }) => id === state.activeProfileId)?.id ?? null,
-        statsByProfileId: keepIfEqual(state.statsByProfileId, stats),
-        repeatItemsByProfileId: keepIfEqual(state.repeatItemsByProfileId, repeatItems),
+        statsByProfileId: reuseIfEqual(state.statsByProfileId, stats),
+        repeatItemsByProfileId: reuseIfEqual(state.repeatItemsByProfileId, repeatItems),
       };
-      set(keepIfEqual(get(), nextState));
+      set(reuseIfEqual(get(), nextState));
     }
 
     async function saveChanges(): Promise<void> {

@@ -6,7 +6,7 @@ import {
   createChild,
   restartApp,
   reverseDigits,
-  type Learner,
+  type AnswerStrategy,
 } from './simulatedChild';
 
 function describeExercise({ number, direction }: Pick<PracticeTask, 'number' | 'direction'>) {
@@ -24,15 +24,15 @@ function listUnrepeatedMisses(tasks: PracticeTask[]): PracticeTask[] {
   });
 }
 
-function createErringLearner(errorRate: number): Learner {
+function createLearnerWithErrorRate(errorRate: number): AnswerStrategy {
   const random = createSeededRandom(3);
   return (prompt) => (random() < errorRate ? answerWrongly(prompt) : answerCorrectly(prompt));
 }
 
 describe('a wrong number', () => {
   it.each([
-    ['rare errors', createErringLearner(0.2)],
-    ['frequent errors', createErringLearner(0.7)],
+    ['rare errors', createLearnerWithErrorRate(0.2)],
+    ['frequent errors', createLearnerWithErrorRate(0.7)],
     ['an unbroken run of errors', answerWrongly],
     ['reversals', reverseDigits],
   ])(
@@ -45,7 +45,7 @@ describe('a wrong number', () => {
 
   it('returns within three tasks in unmixed blocks too', async () => {
     const child = await createChild({ mixDirections: false });
-    const tasks = child.playSessions(50, createErringLearner(0.5)).flat();
+    const tasks = child.playSessions(50, createLearnerWithErrorRate(0.5)).flat();
     expect(listUnrepeatedMisses(tasks)).toEqual([]);
   });
 

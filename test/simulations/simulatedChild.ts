@@ -9,11 +9,12 @@ import { createSessionStore } from '../../src/stores/sessionStore';
 import { createMemoryStore, type MemoryStore } from '../createMemoryStore';
 
 /** Gives a simulated child's answer to a prompt. */
-export type Learner = (prompt: PracticePrompt) => string;
+export type AnswerStrategy = (prompt: PracticePrompt) => string;
 
-export const answerCorrectly: Learner = ({ number }) => String(number);
-export const answerWrongly: Learner = ({ number }) => `${number}9`;
-export const reverseDigits: Learner = ({ number }) => findReversedDigits(number) ?? String(number);
+export const answerCorrectly: AnswerStrategy = ({ number }) => String(number);
+export const answerWrongly: AnswerStrategy = ({ number }) => `${number}9`;
+export const reverseDigits: AnswerStrategy = ({ number }) =>
+  findReversedDigits(number) ?? String(number);
 
 /** Opens the app's own stores on `keyValueStore`, with its first profile active. */
 async function openStores(keyValueStore: MemoryStore, seed: number) {
@@ -29,7 +30,7 @@ async function openStores(keyValueStore: MemoryStore, seed: number) {
     return practice;
   }
 
-  function answerTask(learner: Learner): void {
+  function answerTask(learner: AnswerStrategy): void {
     const { submitAnswer, continueSession, chooseContrast } = sessionStore.getState();
     const { prompt } = getPractice();
     submitAnswer({ answer: learner(prompt) });
@@ -42,7 +43,7 @@ async function openStores(keyValueStore: MemoryStore, seed: number) {
 
   /** Plays a session and returns its tasks. A lower `taskCount` leaves it early. */
   function playSession(
-    learner: Learner,
+    learner: AnswerStrategy,
     optionFields: Partial<PracticeOptions> = {},
     taskCount = SESSION_TASK_COUNT,
   ): PracticeTask[] {
@@ -57,7 +58,7 @@ async function openStores(keyValueStore: MemoryStore, seed: number) {
     sessionStore,
     profile,
     playSession,
-    playSessions: (sessionCount: number, learner: Learner) =>
+    playSessions: (sessionCount: number, learner: AnswerStrategy) =>
       Array.from({ length: sessionCount }, () => playSession(learner)),
     getStats: () => profileStore.getState().statsByProfileId[profile.id],
     getRepeatItems: () => profileStore.getState().repeatItemsByProfileId[profile.id],

@@ -1,4 +1,5 @@
 import type { Size } from '../geometry';
+import { clampValue, sumValues } from '../math';
 import { splitNumberWord } from '../numbers/numberWord';
 
 /** In em. */
@@ -41,7 +42,7 @@ export function fitNumberFontSizes(
   metrics: FontMetrics,
 ): NumberFontSizes {
   const segmentLengths = splitNumberWord(value).map(({ text }) => text.length);
-  const letterCount = segmentLengths.reduce((sum, length) => sum + length);
+  const letterCount = sumValues(segmentLengths);
   const countWordLines = (wordSize: number): number =>
     countLines(segmentLengths, size.width / (wordSize * metrics.letterWidth));
   const getDigitSize = (wordSize: number): number => {
@@ -58,6 +59,6 @@ export function fitNumberFontSizes(
     singleLineSize >= MIN_SINGLE_LINE_SIZE ? singleLineSize : 1.5 * MIN_SINGLE_LINE_SIZE,
   );
   while (wordSize > MIN_WORD_SIZE && isTooLarge(wordSize)) wordSize -= 1;
-  const digitSize = Math.min(Math.max(getDigitSize(wordSize), MIN_DIGIT_SIZE), MAX_DIGIT_SIZE);
+  const digitSize = clampValue(getDigitSize(wordSize), MIN_DIGIT_SIZE, MAX_DIGIT_SIZE);
   return { digitSize, wordSize };
 }

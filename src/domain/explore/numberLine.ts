@@ -1,3 +1,4 @@
+import { clampValue } from '../math';
 import type { NumberRange } from '../numbers/numberRange';
 
 interface NumberLineScale {
@@ -49,8 +50,7 @@ export function positionMarkerLabels(
   labelWidth: number,
   lineWidth: number,
 ): number[] {
-  const clampLeft = (left: number, width: number): number =>
-    Math.min(Math.max(left, 0), lineWidth - width);
+  const clampLeft = (left: number, width: number): number => clampValue(left, 0, lineWidth - width);
   const [lowestX, highestX] = [Math.min(...markerXs), Math.max(...markerXs)];
   const lowerLeft = clampLeft(lowestX - labelWidth / 2, labelWidth);
   const upperLeft = clampLeft(highestX - labelWidth / 2, labelWidth);

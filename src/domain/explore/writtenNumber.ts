@@ -1,7 +1,7 @@
 import type { Stroke } from '../ink/stroke';
 import { countShownPlaceValues, MAX_NUMBER, type NumberRange } from '../numbers/numberRange';
 
-interface InkDigit {
+interface SlottedDigit {
   digit: number;
   strokes: readonly Stroke[];
 }
@@ -12,7 +12,7 @@ export function countWritingBoxes(value: number, range: NumberRange): number | n
 }
 
 /** A digit counts for the place value of its box, so a 4 alone in the tens box is 40. */
-export function getWrittenValue(digits: readonly InkDigit[], boxCount: number | null): number {
+export function getWrittenValue(digits: readonly SlottedDigit[], boxCount: number | null): number {
   return digits.reduce((sum, { digit, strokes }, index) => {
     const position = strokes[0]?.digitSlot ?? index;
     return sum + digit * 10 ** ((boxCount ?? digits.length) - 1 - position);

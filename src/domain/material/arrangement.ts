@@ -3,7 +3,7 @@ import type { PlaceValue } from '../numbers/placeValue';
 import { getPieceKind, getPieceSize } from './pieceGeometry';
 
 /** Pieces in lines of `lineLength`, with a gap after every five pieces of a line. */
-interface Pattern {
+interface PiecePattern {
   lineLength: number;
   pieceStep: Point;
   groupGap: Point;
@@ -15,7 +15,7 @@ interface Pattern {
 
 /** The pieces of one place value in one pattern, and the size that they take, in cube edges. */
 export interface Arrangement extends Size {
-  pattern: Pattern;
+  pattern: PiecePattern;
 }
 
 const GROUP_SIZE = 5;
@@ -24,7 +24,7 @@ const CARD_MARGIN_RATIO = 0.2;
 const PIECE_GAP = 0.3;
 const FAN_STEP = 1.2;
 
-function createRows(lineLength: number, piece: Size, gap: number): Pattern {
+function createRows(lineLength: number, piece: Size, gap: number): PiecePattern {
   return {
     lineLength,
     pieceStep: { x: piece.width + gap, y: 0 },
@@ -34,7 +34,7 @@ function createRows(lineLength: number, piece: Size, gap: number): Pattern {
   };
 }
 
-function createColumns(lineLength: number, piece: Size, gap: number): Pattern {
+function createColumns(lineLength: number, piece: Size, gap: number): PiecePattern {
   return {
     lineLength,
     pieceStep: { x: 0, y: piece.height + gap },
@@ -44,7 +44,7 @@ function createColumns(lineLength: number, piece: Size, gap: number): Pattern {
   };
 }
 
-function createFan(lineLength: number, piece: Size, pieceStep: Point): Pattern {
+function createFan(lineLength: number, piece: Size, pieceStep: Point): PiecePattern {
   const fanWidth = piece.width + lineLength * pieceStep.x;
   return {
     lineLength,
@@ -56,7 +56,7 @@ function createFan(lineLength: number, piece: Size, pieceStep: Point): Pattern {
 }
 
 /** Each piece is offset in both directions; along one edge only, plates merge into one grid. */
-function listFans(piece: Size, step: number): Pattern[] {
+function listFans(piece: Size, step: number): PiecePattern[] {
   const pieceSteps = [
     { x: step, y: step * 1.6 },
     { x: step * 0.6, y: step * 1.6 },
@@ -72,7 +72,7 @@ function listFans(piece: Size, step: number): Pattern[] {
 }
 
 /** Stacks of five, in which only the margin of a covered card shows and no cut-off digits. */
-function listCardStacks(card: Size, gap: number): Pattern[] {
+function listCardStacks(card: Size, gap: number): PiecePattern[] {
   const pieceStep = { x: 0, y: card.height * CARD_MARGIN_RATIO };
   const stackRow = createFan(GROUP_SIZE, card, pieceStep);
   const stackHeight = card.height + (GROUP_SIZE - 1) * pieceStep.y;
@@ -83,7 +83,11 @@ function listCardStacks(card: Size, gap: number): Pattern[] {
   ];
 }
 
-function listPatterns(placeValue: PlaceValue, count: number, isProportional: boolean): Pattern[] {
+function listPatterns(
+  placeValue: PlaceValue,
+  count: number,
+  isProportional: boolean,
+): PiecePattern[] {
   const piece = getPieceSize(placeValue, { unitSize: 1, isProportional });
   const kind = getPieceKind(placeValue);
   if (kind === 'cube') {
@@ -110,7 +114,7 @@ function listPatterns(placeValue: PlaceValue, count: number, isProportional: boo
 }
 
 /** The top left corner of the piece at `index`, relative to that of the arrangement. */
-export function getPieceOffset(pattern: Pattern, index: number): Point {
+export function getPieceOffset(pattern: PiecePattern, index: number): Point {
   const { lineLength, pieceStep, groupGap, lineStep, pairGapWidth = 0 } = pattern;
   const lineIndex = Math.floor(index / lineLength);
   const indexInLine = index % lineLength;

@@ -1,3 +1,4 @@
+import { sumValues } from '../math';
 import { getDigit, PLACE_VALUES, type PlaceValue } from '../numbers/placeValue';
 
 /** The number of pieces per place value. A count above 9 means loose pieces. */
@@ -24,10 +25,7 @@ export function createMaterialCounts(value: number): MaterialCounts {
 }
 
 export function getMaterialValue(counts: MaterialCounts): number {
-  return PLACE_VALUES.reduce<number>(
-    (sum, placeValue) => sum + counts[placeValue] * 10 ** placeValue,
-    0,
-  );
+  return sumValues(PLACE_VALUES.map((placeValue) => counts[placeValue] * 10 ** placeValue));
 }
 
 export function areCountsEqual(first: MaterialCounts, second: MaterialCounts): boolean {

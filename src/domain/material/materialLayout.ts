@@ -1,4 +1,5 @@
 import { createCentredRect, type Rect, type Size } from '../geometry';
+import { clampValue } from '../math';
 import type { PlaceValue } from '../numbers/placeValue';
 import { getPieceOffset, listArrangements, type Arrangement } from './arrangement';
 import type { MaterialCounts } from './materialCounts';
@@ -54,7 +55,7 @@ export function getColumnPadding(size: Size, columnCount: number): number {
 }
 
 /** The largest value that `isAccepted`, or `minimum` if there is none. */
-function findLargest(
+function findLargestValue(
   minimum: number,
   maximum: number,
   isAccepted: (value: number) => boolean,
@@ -87,7 +88,11 @@ interface Fit extends PieceScale {
 }
 
 /** The arrangements that are low enough, with their size in points. */
-function listFitting(options: LayoutOptions, fit: Fit, placeValue: PlaceValue): Arrangement[] {
+function listFittingArrangements(
+  options: LayoutOptions,
+  fit: Fit,
+  placeValue: PlaceValue,
+): Arrangement[] {
   const factor = getScaleFactor(placeValue, fit);
   const maxHeight = getContentHeight(options, fit.rows.length) / factor;
   return listArrangements(placeValue, options.counts[placeValue], fit.isProportional)
@@ -103,7 +108,7 @@ function listFitting(options: LayoutOptions, fit: Fit, placeValue: PlaceValue): 
 function listMinWidths(options: LayoutOptions, fit: Fit, row: Row): number[] {
   const equalWidth = (options.size.width + COLUMN_GAP) / row.length - COLUMN_GAP;
   return row.map((placeValue) => {
-    const widths = listFitting(options, fit, placeValue).map(({ width }) => width);
+    const widths = listFittingArrangements(options, fit, placeValue).map(({ width }) => width);
     return Math.max(
       Math.min(...widths) + 2 * options.padding,
       Math.min(options.minColumnWidth, equalWidth * MIN_WIDTH_SHARE),
@@ -122,7 +127,7 @@ function fitRows(options: LayoutOptions, rows: readonly Row[], allowsFans: boole
     rows.every(
       (row) => sumWidths(listMinWidths(options, createFit(unitSize), row)) <= options.size.width,
     );
-  return createFit(findLargest(MIN_UNIT_SIZE, maxUnitSize, isFitting));
+  return createFit(findLargestValue(MIN_UNIT_SIZE, maxUnitSize, isFitting));
 }
 
 function fitPieces(options: LayoutOptions, rows: readonly Row[]): Fit {
@@ -140,10 +145,10 @@ function chooseRows(options: LayoutOptions): Fit {
   const lowerRow = placeValues.filter((placeValue) => placeValue < 3);
   if (upperRow.length < 2 || lowerRow.length === 0) return singleRowFit;
   const doubleRowFit = fitPieces(options, [upperRow, lowerRow]);
-  const isCrowded =
+  const isTooNarrow =
     options.size.width < placeValues.length * options.minColumnWidth * MIN_WIDTH_SHARE;
   const isLarger = doubleRowFit.unitSize > singleRowFit.unitSize * MIN_GAIN;
-  return isCrowded || isLarger ? doubleRowFit : singleRowFit;
+  return isTooNarrow || isLarger ? doubleRowFit : singleRowFit;
 }
 
 /** True proportions, unless they leave the pieces too small to count. */
@@ -163,7 +168,7 @@ function stretchWidths(row: Row, minWidths: readonly number[], totalWidth: numbe
       Math.max(minWidths[index] ?? 0, COLUMN_WEIGHTS[placeValue] * share),
     );
   const widths = listWidths(
-    findLargest(0, totalWidth, (share) => sumWidths(listWidths(share)) <= totalWidth),
+    findLargestValue(0, totalWidth, (share) => sumWidths(listWidths(share)) <= totalWidth),
   );
   const remainder = (totalWidth - sumWidths(widths)) / row.length;
   return widths.map((width) => width + remainder);
@@ -175,13 +180,13 @@ function layOutRow(options: LayoutOptions, fit: Fit, row: Row, rowIndex: number)
   if (!minWidths.every(Number.isFinite)) return [];
   const maxWidths = stretchWidths(row, minWidths, size.width);
   const arrangements = row.map((placeValue, index) =>
-    listFitting(options, fit, placeValue).find(
+    listFittingArrangements(options, fit, placeValue).find(
       ({ width }) => width + 2 * padding <= Math.max(maxWidths[index] ?? 0, minWidths[index] ?? 0),
     ),
   );
   const widths = maxWidths.map((maxWidth, index) => {
-    const snugWidth = (arrangements[index]?.width ?? 0) + 2 * padding + fit.unitSize;
-    return isStretched ? maxWidth : Math.min(maxWidth, Math.max(snugWidth, options.minColumnWidth));
+    const contentWidth = (arrangements[index]?.width ?? 0) + 2 * padding + fit.unitSize;
+    return isStretched ? maxWidth : clampValue(contentWidth, options.minColumnWidth, maxWidth);
   });
 
   const height = getRowHeight(options, fit.rows.length);

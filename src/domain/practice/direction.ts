@@ -19,3 +19,7 @@ export const DIRECTION_LABELS: Record<Direction, string> = {
 export function isMaterialDirection(direction: Direction): boolean {
   return direction === 'identify_material' || direction === 'build_material';
 }
+
+export function isAnsweredInWords(direction: Direction): boolean {
+  return direction === 'read_aloud' || direction === 'build_word';
+}

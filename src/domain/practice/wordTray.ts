@@ -30,7 +30,7 @@ function countCopies(pieces: readonly string[], piece: string): number {
 }
 
 /** One reversal and one partner, as in Explore; those of both groups would overflow a phone. */
-function listDistractors(target: number): number[] {
+function listTrayDistractors(target: number): number[] {
   const reversedDigits = findReversedDigits(target);
   const teenTyPartner = exchangeTeenTy(target, listTeenTyPairs(target).slice(0, 1));
   return reversedDigits === null ? [teenTyPartner] : [Number(reversedDigits), teenTyPartner];
@@ -39,7 +39,7 @@ function listDistractors(target: number): number[] {
 /** Six to eleven shuffled pieces, with enough copies to build `target` or either distractor. */
 export function createWordTray(target: number, random: RandomSource): string[] {
   const tray = listPieces(target);
-  for (const pieces of listDistractors(target).map(listPieces)) {
+  for (const pieces of listTrayDistractors(target).map(listPieces)) {
     for (const piece of pieces) {
       if (countCopies(tray, piece) < countCopies(pieces, piece)) tray.push(piece);
     }

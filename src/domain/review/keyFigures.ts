@@ -1,6 +1,6 @@
 import { formatDigits } from '../numbers/digitString';
 import type { Review } from './review';
-import { formatPercent, formatRatio } from './reviewFormat';
+import { formatPercent, formatRatio, getTaskNoun } from './reviewFormat';
 
 interface KeyFigure {
   value: string;
@@ -13,7 +13,7 @@ export function listKeyFigures({ totals: { correct }, unitsFirst }: Review): Key
   return [
     {
       value: formatDigits(correct.base),
-      label: correct.base === 1 ? 'Aufgabe' : 'Aufgaben',
+      label: getTaskNoun(correct.base),
       detail: 'ohne Detektiv',
     },
     { value: formatPercent(correct), label: 'richtig', detail: formatRatio(correct) },

@@ -40,15 +40,18 @@ export function countNumber(tally: NumberTally, { number, correct, answer }: Pra
 }
 
 /** Sorts first, so that a tie does not depend on the order of the pages. */
-function findCommonestAnswer(answers: readonly string[]): { answer: string; answerCount: number } {
+function findMostFrequentAnswer(answers: readonly string[]): {
+  answer: string;
+  answerCount: number;
+} {
   const counts = new Map<string, number>();
-  let commonest = { answer: '', answerCount: 0 };
+  let mostFrequent = { answer: '', answerCount: 0 };
   for (const answer of [...answers].sort()) {
     const answerCount = (counts.get(answer) ?? 0) + 1;
     counts.set(answer, answerCount);
-    if (answerCount > commonest.answerCount) commonest = { answer, answerCount };
+    if (answerCount > mostFrequent.answerCount) mostFrequent = { answer, answerCount };
   }
-  return commonest;
+  return mostFrequent;
 }
 
 /** The numbers with the most misses; of two with equally many, the smaller comes first. */
@@ -62,7 +65,7 @@ export function listMissedNumbers({ attemptCounts, wrongAnswers }: NumberTally):
     .map(({ number, answers }) => ({
       number,
       misses: { count: answers.length, base: attemptCounts.get(number) ?? 0 },
-      ...findCommonestAnswer(answers),
+      ...findMostFrequentAnswer(answers),
     }));
 }
 

@@ -1,4 +1,5 @@
-import { isMaterialDirection, type Direction } from '../practice/direction';
+import { getAids } from '../practice/aids';
+import { isAnsweredInWords } from '../practice/direction';
 import type { PracticeTask } from '../practice/task';
 
 /** The errors that the target, the direction and the help level of a task allow. */
@@ -8,12 +9,6 @@ export interface PossibleErrors {
   teenTy: boolean;
   addedZero: boolean;
   omittedZero: boolean;
-}
-
-const HELP_LEVEL_WITHOUT_BOXES = 3;
-
-function isAnsweredInWords(direction: Direction): boolean {
-  return direction !== 'hear_write' && !isMaterialDirection(direction);
 }
 
 /** `groupValue` is the target, or the target without its last three digits. */
@@ -31,7 +26,7 @@ function isTeenOrTy(groupValue: number): boolean {
 /** Boxes fix the number of digits, and so does the tray of word pieces. */
 function allowsExtraDigit({ direction, helpLevel }: PracticeTask): boolean {
   const usesBoxes = direction === 'hear_write' || direction === 'identify_material';
-  return usesBoxes ? helpLevel === HELP_LEVEL_WITHOUT_BOXES : direction !== 'build_word';
+  return usesBoxes ? !getAids(helpLevel).hasBoxes : direction !== 'build_word';
 }
 
 /** Uses arithmetic only, since it runs once for every stored task. */

@@ -1,3 +1,5 @@
+import { sumValues } from '../math';
+
 /** `count` of `base` tasks. */
 export interface Ratio {
   count: number;
@@ -21,8 +23,8 @@ export function countInRatio(ratio: Ratio, isCounted: boolean): void {
 
 export function sumRatios(ratios: readonly Ratio[]): Ratio {
   return {
-    count: ratios.reduce((sum, ratio) => sum + ratio.count, 0),
-    base: ratios.reduce((sum, ratio) => sum + ratio.base, 0),
+    count: sumValues(ratios.map((ratio) => ratio.count)),
+    base: sumValues(ratios.map((ratio) => ratio.base)),
   };
 }
 

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 
+import { clampValue } from '../math';
 import { formatDigits, isDigitString } from '../numbers/digitString';
 import { getShare, type Ratio } from './ratio';
 
@@ -13,7 +14,7 @@ export function formatPercent(ratio: Ratio): string {
   if (ratio.base === 0) return NO_VALUE;
   const minimum = ratio.count > 0 ? 1 : 0;
   const maximum = ratio.count < ratio.base ? 99 : 100;
-  return `${Math.min(maximum, Math.max(minimum, Math.round(getShare(ratio) * 100)))}\u00A0%`;
+  return `${clampValue(Math.round(getShare(ratio) * 100), minimum, maximum)}\u00A0%`;
 }
 
 export function formatRatio({ count, base }: Ratio): string {
@@ -24,8 +25,12 @@ export function formatPossibleRatio(ratio: Ratio): string {
   return ratio.base === 0 ? 'keine passende Aufgabe' : `${formatRatio(ratio)} möglichen`;
 }
 
+export function getTaskNoun(taskCount: number): string {
+  return taskCount === 1 ? 'Aufgabe' : 'Aufgaben';
+}
+
 export function formatTaskRatio(ratio: Ratio): string {
-  return `${formatRatio(ratio)} ${ratio.base === 1 ? 'Aufgabe' : 'Aufgaben'}`;
+  return `${formatRatio(ratio)} ${getTaskNoun(ratio.base)}`;
 }
 
 /** Digits with their thousands gap or, in quotes, word pieces that form no number. */
