@@ -1,26 +1,36 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { PressableSurface } from '../../components/ui/PressableSurface';
-import { Text } from '../../components/ui/Text';
 import { colours, radii, spacing } from '../../theme/theme';
+import { Paragraph } from './Paragraph';
 
 interface NoticeProps {
   icon: IconName;
   message: string;
   tone?: 'attention' | 'plain';
+  /** For the result of an action, which a screen reader would otherwise miss. */
+  isAnnounced?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
-export function Notice({ icon, message, tone = 'attention', action }: NoticeProps): ReactElement {
+export function Notice({
+  icon,
+  message,
+  tone = 'attention',
+  isAnnounced = false,
+  action,
+}: NoticeProps): ReactElement {
+  useEffect(() => {
+    if (isAnnounced) AccessibilityInfo.announceForAccessibility(message);
+  }, [isAnnounced, message]);
+
   return (
     <View style={[styles.notice, tone === 'plain' && styles.plain]}>
       <Icon name={icon} size={18} />
       <View style={styles.texts}>
-        <Text aria-live="polite" variant="caption">
-          {message}
-        </Text>
+        <Paragraph variant="caption">{message}</Paragraph>
         {action && (
           <PressableSurface
             aria-label={action.label}
@@ -28,9 +38,9 @@ export function Notice({ icon, message, tone = 'attention', action }: NoticeProp
             style={styles.action}
             onPress={action.onPress}
           >
-            <Text variant="label" style={styles.actionLabel}>
+            <Paragraph variant="label" style={styles.actionLabel}>
               {action.label}
-            </Text>
+            </Paragraph>
           </PressableSurface>
         )}
       </View>

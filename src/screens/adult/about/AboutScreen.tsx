@@ -8,6 +8,7 @@ import { spacing } from '../../../theme/theme';
 import { AdultScreenFrame } from '../AdultScreenFrame';
 import { Caption } from '../Caption';
 import { CardColumns } from '../CardColumns';
+import { Paragraph } from '../Paragraph';
 import { SectionCard } from '../SectionCard';
 import {
   CREDITS_SECTION,
@@ -23,8 +24,8 @@ function renderSection({ title, entries }: AboutSection): ReactElement {
     <SectionCard key={title} title={title}>
       {entries.map(({ heading, text, source }) => (
         <View key={heading} style={styles.entry}>
-          <Text variant="label">{heading}</Text>
-          <Text>{text}</Text>
+          <Paragraph variant="label">{heading}</Paragraph>
+          <Paragraph>{text}</Paragraph>
           {source && <Caption>{source}</Caption>}
         </View>
       ))}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform, StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
@@ -15,6 +15,7 @@ import { useAdultLock } from './adultLock';
 import { useGateDelay } from './useGateDelay';
 
 const MAX_QUESTION_FONT_SCALE = 1.4;
+const WRONG_CHOICE_MESSAGE = 'Das stimmt leider nicht.';
 
 export function AdultGateScreen(): ReactElement {
   const navigation = useNavigation();
@@ -36,6 +37,7 @@ export function AdultGateScreen(): ReactElement {
 
   function checkChoice(choice: number): void {
     if (choice === question.product) return unlock();
+    AccessibilityInfo.announceForAccessibility(WRONG_CHOICE_MESSAGE);
     startDelay();
     setQuestion(createGateQuestion(random));
   }
@@ -44,8 +46,8 @@ export function AdultGateScreen(): ReactElement {
     <AdultScreenFrame title="Erwachsene">
       <Card style={styles.card}>
         <Icon name={isDelayed ? 'hourglass' : 'lock-closed'} size={36} colour={colours.primary} />
-        <Text aria-live="polite" colour={colours.textSecondary} isCentred>
-          {isDelayed ? 'Das stimmt leider nicht.' : 'Bitte lösen Sie die Aufgabe.'}
+        <Text colour={colours.textSecondary} isCentred>
+          {isDelayed ? WRONG_CHOICE_MESSAGE : 'Bitte lösen Sie die Aufgabe.'}
         </Text>
         {isDelayed ? (
           <Text variant="prompt" isCentred style={styles.countdown}>

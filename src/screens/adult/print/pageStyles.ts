@@ -51,7 +51,8 @@ th, td { padding: 2px 0; font-weight: normal; text-align: left; white-space: now
 .trend .axis { padding-top: 2px; border-top: 1px solid ${colours.outline}; }
 .chart { display: grid; grid-template-columns: repeat(10, 1fr); gap: 2px; font-size: 9px; line-height: 16px; text-align: center; }
 .chart > *, .legend i { border-radius: 3px; }
-.legend { display: flex; flex-wrap: wrap; gap: 0 10px; margin-top: 4px; }
+.legend { display: grid; grid-template-columns: repeat(3, 1fr); margin-top: 4px; }
+.legend > :nth-child(3) { grid-column: 1; }
 .legend i { display: inline-block; width: 8px; height: 8px; margin-right: 3px; }
 .note-line { height: 26px; border-bottom: 1px solid ${colours.secondaryEdge}; }
 footer { margin-top: 12px; line-height: 12px; }

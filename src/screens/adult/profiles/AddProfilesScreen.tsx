@@ -80,13 +80,19 @@ export function AddProfilesScreen({ navigation }: AdultScreenProps<'AddProfiles'
         {addedCount > 0 && (
           <Notice
             icon="checkmark-circle"
+            isAnnounced
             tone="plain"
             message={`${formatChildCount(addedCount)} angelegt.`}
           />
         )}
         {/* The limit keeps a pasted document from freezing the screen. */}
         {refusedNames.slice(0, MAX_PROFILE_COUNT).map((refusedName, index) => (
-          <Notice key={index} icon="alert-circle-outline" message={describeRefusal(refusedName)} />
+          <Notice
+            key={index}
+            icon="alert-circle-outline"
+            isAnnounced={index === 0}
+            message={describeRefusal(refusedName)}
+          />
         ))}
         {isList ? (
           <View style={styles.names}>

@@ -72,6 +72,7 @@ export function EditProfileForm({ profile }: { profile: Profile }): ReactElement
         {problem && (
           <Notice
             icon="alert-circle-outline"
+            isAnnounced
             message={describeRefusal({ name, reason: problem })}
           />
         )}

@@ -31,11 +31,13 @@ export function NextStepCard({ profiles }: { profiles: readonly Profile[] }): Re
           </Text>
         </View>
       </View>
-      {onlyProfile ? (
-        <StartButton profile={onlyProfile} />
-      ) : (
-        <Button label="Namen zeigen" icon="people" onPress={openPicker} />
-      )}
+      <View style={hasTwoColumns && styles.action}>
+        {onlyProfile ? (
+          <StartButton profile={onlyProfile} />
+        ) : (
+          <Button label="Jetzt starten" icon="play" onPress={openPicker} />
+        )}
+      </View>
     </Card>
   );
 }
@@ -44,4 +46,5 @@ const styles = StyleSheet.create({
   card: { padding: spacing.lg, gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   filled: { flex: 1 },
+  action: { width: '34%' },
 });

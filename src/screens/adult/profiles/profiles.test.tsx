@@ -115,7 +115,7 @@ describe('next step', () => {
 
   test('a class starts on the picker', async () => {
     await openOverview(['Mia', 'Ben']);
-    await pressControl('Namen zeigen');
+    await pressControl('Jetzt starten');
     expect(screen.getByText('Wer übt heute?')).toBeOnTheScreen();
   });
 

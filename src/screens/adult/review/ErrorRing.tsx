@@ -17,6 +17,9 @@ interface ErrorRingProps {
   size: number;
 }
 
+/** The ring size, in points, whose hole fits the total at font scale 1. */
+const SIZE_PER_FONT_SCALE = 100;
+
 // In units of the 100 × 100 view box.
 const STROKE_WIDTH = 15;
 const RADIUS = (100 - STROKE_WIDTH) / 2;
@@ -31,6 +34,7 @@ function sumCounts(segments: readonly RingSegment[]): number {
 export function ErrorRing({ segments, size }: ErrorRingProps): ReactElement {
   const visibleSegments = segments.filter(({ count }) => count > 0);
   const errorCount = sumCounts(visibleSegments);
+  const maxFontScale = Math.max(1, size / SIZE_PER_FONT_SCALE);
   return (
     <View
       accessible
@@ -53,10 +57,10 @@ export function ErrorRing({ segments, size }: ErrorRingProps): ReactElement {
           );
         })}
       </Svg>
-      <Text allowFontScaling={false} variant="prompt">
+      <Text maxFontSizeMultiplier={maxFontScale} variant="prompt">
         {formatDigits(errorCount)}
       </Text>
-      <Caption allowFontScaling={false} style={styles.unit}>
+      <Caption maxFontSizeMultiplier={maxFontScale} style={styles.unit}>
         Fehler
       </Caption>
     </View>

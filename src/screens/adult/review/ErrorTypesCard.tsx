@@ -28,7 +28,7 @@ export function ErrorTypesCard({ section }: { section: RatioSection }): ReactEle
   return (
     <SectionCard title={section.title} fillsColumn>
       <View style={[styles.chart, !isTextLarge && styles.row]} onLayout={onLayout}>
-        <ErrorRing segments={rows} size={ringSize} />
+        <ErrorRing segments={rows} size={isTextLarge ? MAX_RING_SIZE : ringSize} />
         <View style={styles.legend}>
           {rows.map(({ label, value, count, colour }) => (
             <View key={label} accessible style={styles.entry}>

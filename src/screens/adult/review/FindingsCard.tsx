@@ -12,7 +12,7 @@ import {
 } from '../../../domain/review/patternTexts';
 import type { ReviewTotals } from '../../../domain/review/reviewTotals';
 import { colours, spacing } from '../../../theme/theme';
-import { Caption } from '../Caption';
+import { Paragraph } from '../Paragraph';
 
 interface FindingsCardProps {
   assessment: Assessment;
@@ -38,12 +38,16 @@ export function FindingsCard({ assessment, totals }: FindingsCardProps): ReactEl
               {evidence}
             </Text>
           )}
-          <Text>{hint}</Text>
+          <Paragraph>{hint}</Paragraph>
         </View>
       ))}
       <View style={[styles.finding, dividerStyle]}>
         <Text variant="smallLabel">{DISCLAIMER}</Text>
-        {hasErrorPattern(assessment) && <Caption>{PERSISTENT_ERRORS_HINT}</Caption>}
+        {hasErrorPattern(assessment) && (
+          <Paragraph variant="caption" colour={colours.textSecondary}>
+            {PERSISTENT_ERRORS_HINT}
+          </Paragraph>
+        )}
       </View>
     </Card>
   );

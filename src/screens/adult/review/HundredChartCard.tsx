@@ -57,7 +57,7 @@ export function HundredChartCard({ cells }: { cells: readonly HundredChartCell[]
         {CELL_STATES.map((state) => (
           <View key={state} style={styles.legendEntry}>
             <View style={[styles.swatch, getCellStyle(state)]} />
-            <Caption>{CELL_STATE_LABELS[state]}</Caption>
+            <Caption style={styles.legendLabel}>{CELL_STATE_LABELS[state]}</Caption>
           </View>
         ))}
       </View>
@@ -81,5 +81,6 @@ const styles = StyleSheet.create({
   number: { fontSize: 11, letterSpacing: -0.3 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  legendLabel: { flexShrink: 1 },
   swatch: { width: 14, height: 14, borderRadius: 4, borderWidth: 1 },
 });

@@ -8,7 +8,6 @@ import type { MissedNumber } from '../../../domain/review/missedNumbers';
 import { formatAnswer, formatRatio } from '../../../domain/review/reviewFormat';
 import { colours, fonts, radii, spacing } from '../../../theme/theme';
 import { Caption } from '../Caption';
-import { MAX_TITLE_FONT_SCALE } from '../useAdultLayout';
 
 interface MissedNumberTileProps {
   missedNumber: MissedNumber;
@@ -20,7 +19,6 @@ export function MissedNumberTile({
   isHalfWidth,
 }: MissedNumberTileProps): ReactElement {
   const missText = `${formatRatio(misses)} falsch`;
-  const numberProps = { style: styles.number, maxFontSizeMultiplier: MAX_TITLE_FONT_SCALE };
   return (
     <View
       accessible
@@ -29,12 +27,14 @@ export function MissedNumberTile({
       style={[styles.tile, isHalfWidth && styles.halfTile]}
     >
       <View style={styles.pair}>
-        <Text {...numberProps}>{formatDigits(number)}</Text>
+        <Text style={styles.number}>{formatDigits(number)}</Text>
         <Icon name="arrow-forward" size={14} colour={colours.textSecondary} />
-        <Text colour={colours.rewardText} {...numberProps}>
+        <Text colour={colours.rewardText} style={styles.number}>
           {formatAnswer(answer)}
         </Text>
-        <Text variant="smallLabel">{answerCount}×</Text>
+        <Text variant="smallLabel" style={styles.answerCount}>
+          {answerCount}×
+        </Text>
       </View>
       <Caption style={styles.misses}>{missText}</Caption>
     </View>
@@ -52,5 +52,6 @@ const styles = StyleSheet.create({
   halfTile: { width: '49%' },
   pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   number: { flexShrink: 1, fontFamily: fonts.school, fontSize: 20, lineHeight: 26 },
+  answerCount: { marginLeft: 'auto' },
   misses: { fontSize: 12, lineHeight: 16 },
 });

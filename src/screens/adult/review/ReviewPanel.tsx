@@ -35,6 +35,7 @@ export function ReviewPanel({ profile }: { profile: Profile }): ReactElement {
       {printStatus === 'failed' && (
         <Notice
           icon="warning-outline"
+          isAnnounced
           message="Drucken hat nicht geklappt. Prüfen Sie den Drucker und versuchen Sie es noch einmal."
         />
       )}

@@ -11,10 +11,12 @@ import { Caption } from '../Caption';
 import { HELP_LEVELS_DESCRIPTION, HELP_MODE_DESCRIPTIONS } from '../helpDescriptions';
 import { Notice } from '../Notice';
 import { SectionCard } from '../SectionCard';
+import { useAdultLayout } from '../useAdultLayout';
 import type { SettingProps } from './settingProps';
 
 export function HelpCard({ profile, onChange }: SettingProps): ReactElement {
   const helpStates = useProfileStore((state) => state.statsByProfileId[profile.id]?.helpStates);
+  const { isTextLarge } = useAdultLayout();
   return (
     <SectionCard title="Hilfe">
       <HelpModeControl
@@ -27,7 +29,7 @@ export function HelpCard({ profile, onChange }: SettingProps): ReactElement {
           <View style={styles.levels}>
             <Text variant="label">Aktuelle Stufen</Text>
             {DIRECTIONS.map((direction) => (
-              <View key={direction} accessible style={styles.row}>
+              <View key={direction} accessible style={isTextLarge ? styles.stack : styles.row}>
                 <Text style={styles.direction}>{DIRECTION_LABELS[direction]}</Text>
                 <Chip label={`Stufe ${helpStates[direction].level}`} />
               </View>
@@ -53,5 +55,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  stack: { alignItems: 'flex-start' },
   direction: { flexShrink: 1 },
 });

@@ -48,6 +48,9 @@ export function SpeechRateSetting({ profile, onChange }: SettingProps): ReactEle
       <View style={styles.controls}>
         {/* Saves on each step, since a screen reader changes the value without ending a drag. */}
         <Slider
+          // The native slider does not map aria-* props.
+          accessibilityLabel="Sprechtempo"
+          accessibilityValue={{ text: rateText }}
           aria-label="Sprechtempo"
           aria-valuenow={Math.round(profile.speechRate * 100)}
           aria-valuemin={MIN_SPEECH_RATE * 100}
@@ -75,6 +78,7 @@ export function SpeechRateSetting({ profile, onChange }: SettingProps): ReactEle
         <View style={styles.notice}>
           <Notice
             icon="volume-mute-outline"
+            isAnnounced
             message={SILENCE_MESSAGES[audibility]}
             action={
               audibility === 'muted'
