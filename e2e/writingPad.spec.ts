@@ -2,7 +2,8 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { getCentre } from '../src/domain/geometry';
 import { getBounds } from './support/touch';
-import { getPadFrames, openDictation, writeDigits } from './support/writing';
+import { openTask } from './support/practice';
+import { getPadFrames, writeDigits } from './support/writing';
 
 async function getFirstFrameCentre(page: Page) {
   const [frame] = await getPadFrames(page);
@@ -11,7 +12,7 @@ async function getFirstFrameCentre(page: Page) {
 }
 
 test('ink follows the finger from the first touch point, before it lifts', async ({ page }) => {
-  await openDictation(page, 47);
+  await openTask(page, 'hear_write', 47);
   const { x, y } = await getFirstFrameCentre(page);
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
@@ -29,7 +30,7 @@ test('ink follows the finger from the first touch point, before it lifts', async
 });
 
 test('a finger writes while a palm rests on the pad', async ({ page }) => {
-  await openDictation(page, 47);
+  await openTask(page, 'hear_write', 47);
   const { x, y } = await getFirstFrameCentre(page);
   const palm = { id: 0, x: x + 150, y: y + 80 };
   const getFinger = (offsetY: number) => ({ id: 1, x, y: y + offsetY });
@@ -49,7 +50,7 @@ test('a finger writes while a palm rests on the pad', async ({ page }) => {
 });
 
 test('a stylus writes like a finger', async ({ page }) => {
-  await openDictation(page, 47);
+  await openTask(page, 'hear_write', 47);
   const { x, y } = await getFirstFrameCentre(page);
   const session = await page.context().newCDPSession(page);
   for (const [type, offsetY] of [
@@ -65,7 +66,7 @@ test('a stylus writes like a finger', async ({ page }) => {
 });
 
 test('the free line reads six digits that are written out of order', async ({ page }) => {
-  await openDictation(page, 475_819, { helpMode: 3 });
+  await openTask(page, 'hear_write', 475_819, { helpMode: 3 });
   await writeDigits(page, '475819', [0, 2, 1, 3, 5, 4]);
   await expect(page.getByLabel('Schreiblinie: 4, 7, 5, 8, 1, 9')).toBeVisible();
 });

@@ -104,7 +104,7 @@ test('Umkehrzahl', async ({ page }) => {
 test('listening and muted', async ({ page }) => {
   await openHome(page);
   await typeNumber(page, 47);
-  await tapButton(page, 'Zahl sprechen');
+  await tapButton(page, 'Zahl sagen');
   const hidingStyle = await page.addStyleTag({
     content: '[data-testid="simulated-listener"] { display: none }',
   });

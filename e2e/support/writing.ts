@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import type { ProfileSeed } from '../../dev/seedProfiles';
 import type { Rect } from '../../src/domain/geometry';
 import type { Polyline } from '../../src/handwriting/polyline';
 import { createPadPaths } from '../../test/digitShapes';
-import { openHome, tapButton, tapTab } from './openApp';
 import { touchPath } from './touch';
 
 /** The visible boxes from left to right, or the one line, in page coordinates. */
@@ -32,18 +30,4 @@ export async function writeDigits(
 ): Promise<void> {
   const digitPaths = createPadPaths(digits, await getPadFrames(page));
   await drawPaths(page, order?.flatMap((index) => digitPaths[index] ?? []) ?? digitPaths.flat());
-}
-
-/** Starts a practice session whose first task is the dictation of `number`. */
-export async function openDictation(
-  page: Page,
-  number: number,
-  seed: Partial<ProfileSeed> = {},
-  devOptions: Record<string, string> = {},
-): Promise<void> {
-  const repeatItems = [{ number, direction: 'hear_write', dueAfterTasks: 1 }] as const;
-  const range = number > 100 ? 1_000_000 : 100;
-  await openHome(page, { range, directions: ['hear_write'], repeatItems, ...seed }, devOptions);
-  await tapTab(page, 'Üben');
-  await tapButton(page, 'Los geht’s');
 }

@@ -23,7 +23,7 @@ export function OwlHero({ title, pose, owlSize, onRepeat }: OwlHeroProps): React
       <PressableSurface aria-label="Anweisung wiederholen" variant="flat" onPress={onRepeat}>
         <Owl pose={pose} size={owlSize} />
       </PressableSurface>
-      <Text role="heading" aria-live="polite" variant={isShort ? 'prompt' : 'title'} isCentred>
+      <Text role="heading" variant={isShort ? 'prompt' : 'title'} isCentred>
         {title}
       </Text>
     </View>

@@ -24,7 +24,7 @@ export function layOutBoxRow(
     relativeLefts.set(placeValue, relativeLeft);
     relativeRight = relativeLeft + 1;
   });
-  // Before the first layout the row has no width, and a font size of 0 crashes Android.
+  // Before the first layout the row has no width; full-size boxes already reserve its height.
   const boxWidth = rowWidth === 0 ? maxBoxWidth : Math.min(maxBoxWidth, rowWidth / relativeRight);
   const margin = Math.max(0, (rowWidth - relativeRight * boxWidth) / 2);
   return {

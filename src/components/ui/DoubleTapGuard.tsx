@@ -13,7 +13,12 @@ export function DoubleTapGuard({ style, ...viewProps }: ViewProps): ReactElement
     const timer = setTimeout(() => setAcceptsTouches(true), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, []);
+  // Without collapsable, Fabric would flatten the view and reinsert its children.
   return (
-    <View style={[style, { pointerEvents: acceptsTouches ? 'auto' : 'none' }]} {...viewProps} />
+    <View
+      collapsable={false}
+      style={[style, { pointerEvents: acceptsTouches ? 'auto' : 'none' }]}
+      {...viewProps}
+    />
   );
 }

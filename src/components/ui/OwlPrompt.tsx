@@ -29,7 +29,7 @@ export function OwlPrompt({ eyebrow, title, pose, onRepeat }: OwlPromptProps): R
       </PressableSurface>
       <View style={styles.texts}>
         {eyebrow && <Text variant="eyebrow">{eyebrow}</Text>}
-        <Text role="heading" aria-live="polite" variant={isTitleSmall ? 'heading' : 'prompt'}>
+        <Text role="heading" variant={isTitleSmall ? 'heading' : 'prompt'}>
           {title}
         </Text>
       </View>

@@ -21,7 +21,13 @@ interface SchoolTextProps extends TextProps {
 }
 
 /** Numbers, number words and names. Callers fit `fontSize`, so the system font scale is off. */
-export function SchoolText({ fontSize, style, ...textProps }: SchoolTextProps): ReactElement {
+export function SchoolText({
+  fontSize: fittedFontSize,
+  style,
+  ...textProps
+}: SchoolTextProps): ReactElement {
+  // Android throws for a size of 0 or less, which fitting into a tiny box can give.
+  const fontSize = Math.max(1, fittedFontSize);
   const lineHeight = Math.ceil(fontSize * SCHOOL_FONT_METRICS.lineHeight);
   return (
     <Text

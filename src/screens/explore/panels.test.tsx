@@ -167,7 +167,7 @@ describe('microphone', () => {
     const listener = createSimulatedListener('available');
     const playbacks = await renderWithSpeaker({ services: { listener } });
     typeDigits('5');
-    await pressLabel('Zahl sprechen');
+    await pressLabel('Zahl sagen');
     await act(async () => listener.finishAttempt(result));
     return playbacks;
   }
@@ -199,7 +199,7 @@ describe('microphone', () => {
     const listener = createSimulatedListener(availability);
     await renderExplore({ micEnabled, services: { listener } });
 
-    expect(screen.queryByLabelText('Zahl sprechen')).toBeNull();
+    expect(screen.queryByLabelText('Zahl sagen')).toBeNull();
   });
 });
 

@@ -47,7 +47,7 @@ export function MicrophoneButton(): ReactElement | null {
       {isListening && <Animated.View style={[styles.halo, !isMotionReduced && PULSE_ANIMATION]} />}
       <IconButton
         icon={isListening ? 'mic' : 'mic-outline'}
-        label={isListening ? 'Zuhören beenden' : 'Zahl sprechen'}
+        label={isListening ? 'Zuhören beenden' : 'Zahl sagen'}
         variant={isListening ? 'primary' : 'secondary'}
         onPress={isListening ? cancel : () => void listenForNumber()}
       />

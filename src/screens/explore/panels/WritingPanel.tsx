@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +21,7 @@ export function WritingPanel(): ReactElement {
   const setWrittenValue = useExploreStore((state) => state.setWrittenValue);
   const showLimit = useExploreStore((state) => state.showLimit);
   const showNotice = useExploreStore((state) => state.showNotice);
+  const isFocused = useIsFocused();
   const [isAskingForDigit, setIsAskingForDigit] = useState(false);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
@@ -38,6 +40,8 @@ export function WritingPanel(): ReactElement {
     if (isAccepted) setWrittenValue(writtenValue);
   });
   const questionInk = useEffectEvent(() => {
+    // The tab stays mounted, and its question must not appear over another screen.
+    if (!isFocused) return;
     if (reading.status === 'unsure') {
       setIsAskingForDigit(true);
     } else if (reading.status === 'unreadable') {

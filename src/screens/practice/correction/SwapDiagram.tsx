@@ -45,7 +45,9 @@ export function SwapDiagram({
   const { width, onLayout } = useElementSize();
   const [segmentLayouts, setSegmentLayouts] = useState<Record<number, LayoutRectangle>>({});
   const regularBoxWidth = isTablet ? 150 : 112;
-  const row = layOutBoxRow(answer.length, width, isShort ? 74 : regularBoxWidth);
+  // The note on a mirrored digit takes its room from the boxes.
+  const boxScale = writtenDigits.some(({ isMirrored }) => isMirrored) ? 0.7 : 1;
+  const row = layOutBoxRow(answer.length, width, (isShort ? 74 : regularBoxWidth) * boxScale);
   const boxSize = { width: row.boxWidth, height: row.boxWidth / BOX_ASPECT_RATIO };
   const curveHeight = isShort ? 34 : 56;
   const getBoxCentre = (placeValue: PlaceValue): number =>

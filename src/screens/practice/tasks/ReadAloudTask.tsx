@@ -99,7 +99,7 @@ export function ReadAloudTask({ prompt, aids, feedback, onAnswer }: TaskProps): 
             isListening={isListening}
             onPress={isListening ? cancel : () => void listenForNumber()}
           />
-          <Text aria-live="polite" variant="heading" colour={colours.textSecondary} isCentred>
+          <Text variant="heading" colour={colours.textSecondary} isCentred>
             {isListening ? 'Ich höre zu …' : idleStatus}
           </Text>
           {heardValue !== null && (
