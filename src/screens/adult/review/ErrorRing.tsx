@@ -18,7 +18,7 @@ interface ErrorRingProps {
 }
 
 /** The ring size, in points, whose hole fits the total at font scale 1. */
-const SIZE_PER_FONT_SCALE = 100;
+const REGULAR_RING_SIZE = 100;
 
 // In units of the 100 × 100 view box.
 const STROKE_WIDTH = 15;
@@ -34,7 +34,7 @@ function sumCounts(segments: readonly RingSegment[]): number {
 export function ErrorRing({ segments, size }: ErrorRingProps): ReactElement {
   const visibleSegments = segments.filter(({ count }) => count > 0);
   const errorCount = sumCounts(visibleSegments);
-  const maxFontScale = Math.max(1, size / SIZE_PER_FONT_SCALE);
+  const maxFontScale = Math.max(1, size / REGULAR_RING_SIZE);
   return (
     <View
       accessible
@@ -57,7 +57,10 @@ export function ErrorRing({ segments, size }: ErrorRingProps): ReactElement {
           );
         })}
       </Svg>
-      <Text maxFontSizeMultiplier={maxFontScale} variant="prompt">
+      <Text
+        maxFontSizeMultiplier={maxFontScale}
+        variant={size < REGULAR_RING_SIZE ? 'heading' : 'prompt'}
+      >
         {formatDigits(errorCount)}
       </Text>
       <Caption maxFontSizeMultiplier={maxFontScale} style={styles.unit}>

@@ -46,7 +46,7 @@ export function MissedNumbersCard({ missedNumbers }: MissedNumbersCardProps): Re
         ))}
       </View>
       <View style={[styles.footer, !isTextLarge && styles.footerRow]}>
-        <Caption style={styles.note}>Zahl → häufigste falsche Antwort</Caption>
+        <Caption style={styles.note}>Zahl → häufigster Fehler</Caption>
         {isCollapsible && (
           <PressableSurface
             aria-label={`${toggleLabel} Zahlen zeigen`}

@@ -28,8 +28,8 @@ export function DirectionsCard({ profile, onChange }: SettingProps): ReactElemen
   }
 
   function getDetail(direction: Direction): string | undefined {
-    if (direction === onlyDirection) return 'Eine Übung bleibt immer an';
-    return direction === 'read_aloud' && isReadAloudSkipped ? 'Pausiert ohne Mikrofon' : undefined;
+    if (direction === onlyDirection) return 'Eine muss bleiben';
+    return direction === 'read_aloud' && isReadAloudSkipped ? 'Braucht Mikrofon' : undefined;
   }
 
   return (
