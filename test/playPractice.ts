@@ -27,7 +27,7 @@ export async function renderTask(
   return app;
 }
 
-export function getDictatedNumber(speaker: RecordingSpeaker) {
+function getDictatedNumber(speaker: RecordingSpeaker) {
   return parseTranscript(speaker.playbacks.at(-1).replace('Schreibe die Zahl.', ''));
 }
 

@@ -78,7 +78,7 @@ async function readTarget(page: Page, direction: Direction) {
 }
 
 /** Solves a muted task, whose target can be read from the screen. Returns its direction. */
-export async function solveMutedTask(page: Page) {
+async function solveMutedTask(page: Page) {
   const direction = await readDirection(page);
   await enterAnswer(page, direction, await readTarget(page, direction));
   await tapButton(page, 'Prüfen');

@@ -1,9 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '../../src/domain/geometry';
 
 /** A finger that lifts while it moves starts a fling, and Chromium then swallows the next tap. */
 const FLING_TIMEOUT_MS = 100;

@@ -15,7 +15,7 @@ export async function getPadFrames(page: Page): Promise<Rect[]> {
 }
 
 /** Draws each polyline as one stroke with touch events. */
-export async function drawPaths(page: Page, polylines: readonly Polyline[]): Promise<void> {
+async function drawPaths(page: Page, polylines: readonly Polyline[]): Promise<void> {
   for (const polyline of polylines) await touchPath(page, polyline);
 }
 

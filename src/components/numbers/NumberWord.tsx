@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { clampValue } from '../../domain/math';
 import {
   formatNumberWord,
   splitNumberWord,
@@ -32,6 +33,9 @@ interface NumberWordProps {
   onSegmentPress?: (segmentIndex: number) => void;
   onSegmentLayout?: (segmentIndex: number, layout: LayoutRectangle) => void;
 }
+
+/** On a tablet, a long word wraps instead of shrinking to one tiny line. */
+const MAX_LINE_WIDTH_EM = 24;
 
 /** "und" and "tausend" belong to no single place value, so they have no place colour. */
 function getSegmentColours(
@@ -61,7 +65,8 @@ export function NumberWord({
   const spokenIndex = useSpokenSegmentIndex(value);
   const word = formatNumberWord(value);
   const oneLineFontSize = Math.floor(width / (word.length * SCHOOL_FONT_METRICS.letterWidth));
-  const fontSize = Math.max(minFontSize, Math.min(maxFontSize, oneLineFontSize));
+  const fittedFontSize = Math.max(oneLineFontSize, Math.floor(width / MAX_LINE_WIDTH_EM));
+  const fontSize = clampValue(fittedFontSize, minFontSize, maxFontSize);
   const segments = splitNumberWord(value);
   const lineBreaks = findLineBreaks(
     segments,

@@ -19,6 +19,7 @@ interface GestureHintProps {
 }
 
 const CYCLE_MS = 2600;
+const CYCLE_COUNT = 3;
 const HAND_SIZE = 56;
 const RING_SIZE = 44;
 const FINGERTIP = { x: 21, y: 4 };
@@ -28,13 +29,19 @@ const RELEASE_PROGRESS = 0.75;
 const HAND_PATH =
   'M16 8a5 5 0 0 1 10 0v13c1-4 8-3 8 2 2-4 8-2 8 3 2-3 7-1 7 4v9c0 9-6 15-15 15h-4c-6 0-10-3-13-8L8 33c-3-5 3-9 6-5l2 3z';
 
-/** A hand that shows a gesture in a loop. With reduced motion it rests where the gesture starts. */
+/** A hand that shows a gesture three times. With reduced motion it rests where the gesture starts. */
 export function GestureHint({ points }: GestureHintProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(isMotionReduced ? PRESS_PROGRESS : 0);
   useEffect(() => {
-    if (isMotionReduced) return;
-    progress.set(withRepeat(withTiming(1, { duration: CYCLE_MS, easing: Easing.linear }), -1));
+    if (!isMotionReduced) {
+      progress.set(
+        withRepeat(withTiming(1, { duration: CYCLE_MS, easing: Easing.linear }), CYCLE_COUNT),
+      );
+      return undefined;
+    }
+    const timer = setTimeout(() => progress.set(1), CYCLE_COUNT * CYCLE_MS);
+    return () => clearTimeout(timer);
   }, [isMotionReduced, progress]);
 
   // interpolate needs two points.

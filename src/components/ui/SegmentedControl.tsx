@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { PressableSurface } from './PressableSurface';
 import { Text } from './Text';
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
   /** Shown above the label. */

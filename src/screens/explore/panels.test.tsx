@@ -149,6 +149,17 @@ describe('writing pad', () => {
     expect(screen.getByText(INPUT_SENTENCES.writeAgain)).toBeOnTheScreen();
   });
 
+  test('an unsure digit is not questioned over another tab', async () => {
+    const readings = [0, 6].map((digit) => ({ digit, confidence: 0.45, isMirrored: false }));
+    await renderExplore({ services: { digitRecognizer: createScriptedRecognizer([readings]) } });
+    await writeDigits(' 0');
+
+    await pressControl('Üben', 'tab');
+    await advanceTime(WRITING_TIMEOUT_MS);
+
+    expect(screen.queryByText(INPUT_SENTENCES.whichDigit, { hidden: true })).toBeNull();
+  });
+
   test('an unsure digit becomes the one that the child chooses', async () => {
     const readings = [0, 6].map((digit) => ({ digit, confidence: 0.45, isMirrored: false }));
     await renderExplore({ services: { digitRecognizer: createScriptedRecognizer([readings]) } });

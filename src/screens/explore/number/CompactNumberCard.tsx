@@ -6,7 +6,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { PressableSurface } from '../../../components/ui/PressableSurface';
 import { spacing } from '../../../theme/theme';
-import { MicrophoneButton } from './MicrophoneButton';
+import { MicrophoneIconButton } from './MicrophoneIconButton';
 import { NumberDisplay } from './NumberDisplay';
 import { usePlayback } from './usePlayback';
 
@@ -30,7 +30,7 @@ export function CompactNumberCard({ onCompare }: CompactNumberCardProps): ReactE
       </View>
       <NumberDisplay />
       <View style={styles.buttons}>
-        <MicrophoneButton />
+        <MicrophoneIconButton />
         <PressableSurface
           role="switch"
           aria-label="Umkehrzahl"

@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { spacing } from '../../../theme/theme';
-import { MicrophoneButton } from './MicrophoneButton';
+import { MicrophoneIconButton } from './MicrophoneIconButton';
 import { NumberDisplay } from './NumberDisplay';
 import { usePlayback } from './usePlayback';
 
@@ -34,7 +34,7 @@ export function NumberCard({ style }: NumberCardProps): ReactElement {
           style={styles.button}
           onPress={() => playNumber('split')}
         />
-        <MicrophoneButton />
+        <MicrophoneIconButton />
       </View>
     </Card>
   );

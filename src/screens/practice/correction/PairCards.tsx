@@ -18,7 +18,7 @@ export function PairCards({ target, pairs }: PairCardsProps): ReactElement {
   const { isShort, isTablet, gap } = useLayoutClass();
   const hasThousands = pairs.some(({ units }) => units > 0);
   const phoneCardHeight = (isShort ? 48 : 66) * (hasThousands ? 0.7 : 1);
-  const cardHeight = isTablet ? 76 : phoneCardHeight;
+  const cardHeight = isTablet && !isShort ? 76 : phoneCardHeight;
   return (
     <View style={[styles.pairs, { columnGap: gap, marginTop: isShort ? 0 : gap }]}>
       {pairs.map(({ tens, units }) => (

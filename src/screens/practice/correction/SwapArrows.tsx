@@ -28,7 +28,7 @@ function createArrowPath(left: number, right: number, height: number): string {
 /** A double-headed arc above each pair of boxes whose digits swap. */
 export function SwapArrows({ pairs, width, height, getBoxCentre }: SwapArrowsProps): ReactElement {
   return (
-    <Svg aria-hidden width={width} height={height}>
+    <Svg aria-hidden width={width} height={height} style={{ flexShrink: 0 }}>
       {pairs.map(({ tens, units }) => (
         <Path
           key={tens}

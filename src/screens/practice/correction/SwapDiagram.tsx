@@ -44,11 +44,13 @@ export function SwapDiagram({
   const { isShort, isTablet } = useLayoutClass();
   const { width, onLayout } = useElementSize();
   const [segmentLayouts, setSegmentLayouts] = useState<Record<number, LayoutRectangle>>({});
-  const regularBoxWidth = isTablet ? 150 : 112;
-  // The note on a mirrored digit takes its room from the boxes.
-  const boxScale = writtenDigits.some(({ isMirrored }) => isMirrored) ? 0.7 : 1;
-  const row = layOutBoxRow(answer.length, width, (isShort ? 74 : regularBoxWidth) * boxScale);
-  const boxSize = { width: row.boxWidth, height: row.boxWidth / BOX_ASPECT_RATIO };
+  const boxArea = useElementSize();
+  // The boxes shrink where the word and the cards leave too little height.
+  const fullBoxHeight =
+    layOutBoxRow(answer.length, width, isTablet ? 160 : 120).boxWidth / BOX_ASPECT_RATIO;
+  const boxHeight = boxArea.height === 0 ? fullBoxHeight : boxArea.height - PLACE_BOX_LABEL_HEIGHT;
+  const row = layOutBoxRow(answer.length, width, boxHeight * BOX_ASPECT_RATIO);
+  const boxSize = { width: row.boxWidth, height: boxHeight };
   const curveHeight = isShort ? 34 : 56;
   const getBoxCentre = (placeValue: PlaceValue): number =>
     row.getBoxLeft(placeValue) + row.boxWidth / 2;
@@ -66,7 +68,8 @@ export function SwapDiagram({
         accessible
         role="group"
         aria-label={`Aus ${answer} wird ${target}`}
-        style={{ height: PLACE_BOX_LABEL_HEIGHT + boxSize.height }}
+        style={[styles.boxArea, { height: PLACE_BOX_LABEL_HEIGHT + fullBoxHeight }]}
+        onLayout={boxArea.onLayout}
       >
         {placeValues.map((placeValue) => (
           <View key={placeValue} style={[styles.box, { left: row.getBoxLeft(placeValue) }]}>
@@ -104,6 +107,7 @@ export function SwapDiagram({
 }
 
 const styles = StyleSheet.create({
-  diagram: { alignSelf: 'stretch' },
+  diagram: { alignSelf: 'stretch', flexShrink: 1 },
+  boxArea: { flexShrink: 1, minHeight: PLACE_BOX_LABEL_HEIGHT + 40 },
   box: { position: 'absolute' },
 });

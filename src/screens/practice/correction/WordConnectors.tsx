@@ -32,7 +32,7 @@ export function WordConnectors({
   if (isWordWrapped) return <View style={{ height: spacing.sm }} />;
 
   return (
-    <Svg aria-hidden width={width} height={height}>
+    <Svg aria-hidden width={width} height={height} style={{ flexShrink: 0 }}>
       {splitNumberWord(value).flatMap(({ text, placeValues }, index) => {
         const layout = segmentLayouts[index];
         if (!layout || text === 'tausend') return [];

@@ -3,6 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { NumberDigits } from '../../../components/numbers/NumberDigits';
 import { Card } from '../../../components/ui/Card';
+import { clampValue } from '../../../domain/math';
 import type { Aids } from '../../../domain/practice/aids';
 import { useElementSize } from '../../../hooks/useElementSize';
 
@@ -19,7 +20,7 @@ const MAX_FONT_SIZE = 144;
 /** A target in digits. The place-value letters are its form of the box aid. */
 export function NumberPrompt({ value, aids, style }: NumberPromptProps): ReactElement {
   const { height, onLayout } = useElementSize();
-  const fontSize = Math.min(MAX_FONT_SIZE, Math.max(MIN_FONT_SIZE, Math.floor(height * 0.56)));
+  const fontSize = clampValue(Math.floor(height * 0.56), MIN_FONT_SIZE, MAX_FONT_SIZE);
   return (
     <Card testID="number-prompt" style={[styles.card, style]} onLayout={onLayout}>
       <NumberDigits

@@ -28,7 +28,7 @@ export function WordBuilder({
   const { isShort, isTablet, gap } = useLayoutClass();
   const isCrowded = !isTablet && tray.join('').length > MAX_SPACIOUS_LETTER_COUNT;
   const phoneFontSize = (isShort ? 20 : 24) - (isCrowded ? 5 : 0);
-  const fontSize = isTablet ? 30 : phoneFontSize;
+  const fontSize = isTablet && !isShort ? 28 : phoneFontSize;
   // The feedback shows the word too, and a long one fits only once.
   if (isSolved && isCrowded) return null;
 

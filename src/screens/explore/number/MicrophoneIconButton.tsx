@@ -20,7 +20,7 @@ const PULSE_ANIMATION = {
 } as const;
 
 /** The spoken number becomes the number. Renders nothing unless the microphone is usable. */
-export function MicrophoneButton(): ReactElement | null {
+export function MicrophoneIconButton(): ReactElement | null {
   const status = useMicrophoneStatus(useActiveProfile());
   const { isListening, listen, cancel } = useListening();
   const isMotionReduced = useReducedMotion();
