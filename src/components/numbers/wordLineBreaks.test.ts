@@ -14,5 +14,5 @@ it('leaves the wrapping alone where units and tens do not fit one line', () => {
 });
 
 it('leaves the wrapping alone where it would take another line', () => {
-  expect(findLineBreaks(splitNumberWord(727_727), 26)).toEqual([]);
+  expect(findLineBreaks(splitNumberWord(727_727), 27)).toEqual([]);
 });

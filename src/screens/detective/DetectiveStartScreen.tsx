@@ -5,6 +5,7 @@ import { OwlHero } from '../../components/OwlHero';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
+import { clampValue } from '../../domain/math';
 import { TRAP_TYPES } from '../../domain/detective/trap';
 import { DETECTIVE_SENTENCES } from '../../domain/speech/sentences/detectiveSentences';
 import { useElementSize } from '../../hooks/useElementSize';
@@ -28,7 +29,7 @@ export function DetectiveStartScreen(): ReactElement {
   const { invitation, rules } = DETECTIVE_SENTENCES;
   const repeatInvitation = useFocusInstruction([invitation, rules]);
   const freeHeight = height - HERO_TEXT_HEIGHT[isShort ? 'short' : 'regular'];
-  const owlSize = Math.max(0, Math.min(MAX_OWL_SIZE, freeHeight));
+  const owlSize = clampValue(freeHeight, 0, MAX_OWL_SIZE);
 
   function startRound(): void {
     startDetective();

@@ -10,6 +10,7 @@ import {
   listTickValues,
   positionMarkerLabels,
 } from '../../../domain/explore/numberLine';
+import { clampValue } from '../../../domain/math';
 import { formatDigits } from '../../../domain/numbers/digitString';
 import { findReversedDigits } from '../../../domain/numbers/reversal';
 import { useElementSize } from '../../../hooks/useElementSize';
@@ -52,7 +53,7 @@ export function NumberLine(): ReactElement {
     return `M${getX(tickValue)} ${LINE_Y - length / 2}v${length}`;
   });
   const leaderPath = markers.map(({ x, left }) => {
-    const labelX = Math.min(Math.max(x, left + LINE_INSET), left + labelWidth - LINE_INSET);
+    const labelX = clampValue(x, left + LINE_INSET, left + labelWidth - LINE_INSET);
     return `M${labelX} ${LABEL_HEIGHT - 1}L${x} ${LINE_Y}`;
   });
 
