@@ -23,7 +23,7 @@ export function Sheet({ label, onDismiss, children }: SheetProps): ReactElement 
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onDismiss}
     >
-      <View style={styles.scrim} onAccessibilityEscape={onDismiss}>
+      <View collapsable={false} style={styles.scrim} onAccessibilityEscape={onDismiss}>
         <Pressable
           role="button"
           aria-label="Schließen"
