@@ -13,7 +13,8 @@ export function getRound(range: NumberRange, seed: number): NumberPair[] {
 /** A seed whose first round starts with a pair for which `isExpected` is true. */
 export function findRoundSeed(range: NumberRange, isExpected: (pair: NumberPair) => boolean) {
   for (let seed = 1; seed <= MAX_SEED; seed++) {
-    if (isExpected(getRound(range, seed)[0])) return seed;
+    const [firstPair] = getRound(range, seed);
+    if (firstPair && isExpected(firstPair)) return seed;
   }
   throw new Error(`no seed up to ${MAX_SEED} starts with the expected pair in range ${range}`);
 }

@@ -3,7 +3,8 @@ import { getMirroredClass, NON_DIGIT_CLASS } from '../../src/handwriting/inkClas
 import { getBounds, getDistance, resamplePolyline } from '../../src/handwriting/polyline';
 import { isTraced, type Dataset, type DigitSample, type Ink } from './dataset';
 import { distortInk } from './distortInk';
-import { drawNoise, drawUniform, mirrorInk, normaliseInk, translateInk } from './inkTransforms';
+import { drawNoise, drawUniform } from './distributions';
+import { mirrorInk, normaliseInk, translateInk } from './inkTransforms';
 import { createScribble } from './scribbles';
 
 export interface Example {
@@ -38,7 +39,7 @@ function listOpenFourAngles(digits: readonly DigitSample[]): Ink[] {
   });
 }
 
-function placeSideBySide(left: Ink, right: Ink, random: RandomSource): Ink {
+function composeDigitPair(left: Ink, right: Ink, random: RandomSource): Ink {
   const leftInk = normaliseInk(left);
   const rightInk = normaliseInk(right, drawUniform(random, 0.8, 1.25));
   const offset = (getBounds(leftInk).width + getBounds(rightInk).width) / 2;
@@ -61,7 +62,7 @@ export function createExampleSource(dataset: Dataset, random: RandomSource): () 
   const nonDigitSources: [() => Ink, share: number][] = [
     [() => drawElement(random, dataset.nonDigits).ink, LETTER_SHARE],
     [() => createScribble(random), SCRIBBLE_SHARE],
-    [() => placeSideBySide(drawDigitInk(), drawDigitInk(), random), DIGIT_PAIR_SHARE],
+    [() => composeDigitPair(drawDigitInk(), drawDigitInk(), random), DIGIT_PAIR_SHARE],
     [() => drawElement(random, fragments), FRAGMENT_SHARE],
   ];
 

@@ -30,8 +30,8 @@ const sampleEntries = {
   writerId: v.string(),
   strokes: v.array(v.array(v.tuple([v.number(), v.number()]))),
 };
-const DigitRecordSchema = v.object({ ...sampleEntries, digit: v.number() });
-const NonDigitRecordSchema = v.object({ ...sampleEntries, split: v.string() });
+const digitRecordSchema = v.object({ ...sampleEntries, digit: v.number() });
+const nonDigitRecordSchema = v.object({ ...sampleEntries, split: v.string() });
 
 function readRecords<T>(directory: string, name: string, schema: v.GenericSchema<T>): T[] {
   const text = gunzipSync(readFileSync(path.join(directory, `${name}.jsonl.gz`))).toString();
@@ -47,10 +47,10 @@ function convertStrokes(strokes: [number, number][][]): Ink {
 
 export function readDataset(directory: string, split: Split): Dataset {
   const fileSplit = split === 'validation' ? 'validation' : 'train';
-  const digits = readRecords(directory, fileSplit, DigitRecordSchema).map(
+  const digits = readRecords(directory, fileSplit, digitRecordSchema).map(
     ({ digit, writerId, strokes }) => ({ digit, writerId, ink: convertStrokes(strokes) }),
   );
-  const nonDigits = readRecords(directory, 'non-digits', NonDigitRecordSchema)
+  const nonDigits = readRecords(directory, 'non-digits', nonDigitRecordSchema)
     .filter((record) => record.split === fileSplit)
     .map(({ writerId, strokes }) => ({ writerId, ink: convertStrokes(strokes) }));
   if (split === fileSplit) return { digits, nonDigits };

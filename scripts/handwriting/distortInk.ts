@@ -2,7 +2,8 @@ import type { Point } from '../../src/domain/geometry';
 import { drawElement, drawInteger, type RandomSource } from '../../src/domain/random';
 import { resamplePolyline, type Polyline } from '../../src/handwriting/polyline';
 import type { Ink } from './dataset';
-import { drawNoise, drawUniform, mapPoints, normaliseInk, translateInk } from './inkTransforms';
+import { drawNoise, drawUniform } from './distributions';
+import { mapPoints, normaliseInk, translateInk } from './inkTransforms';
 
 // All lengths are fractions of the digit's longer side.
 const POINT_SPACING = 0.03;

@@ -1,12 +1,12 @@
 import { parseArgs } from 'node:util';
 
 import { readDataset } from './dataset';
-import { measureAccuracy, type Figure } from './measureAccuracy';
+import { measureAccuracy, type AccuracyFigure } from './measureAccuracy';
 
 const USAGE = 'Usage: npm run evaluate:handwriting -- <directory> [--holdout]';
 
 /** Prints `figure` and returns whether it is within its limit. */
-function reportFigure({ name, outcomes, minPercent, maxPercent }: Figure): boolean {
+function reportFigure({ name, outcomes, minPercent, maxPercent }: AccuracyFigure): boolean {
   const count = outcomes.filter(Boolean).length;
   const percent = (100 * count) / outcomes.length;
   const isWithinLimit = percent >= (minPercent ?? 0) && percent <= (maxPercent ?? 100);

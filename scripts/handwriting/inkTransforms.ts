@@ -1,16 +1,6 @@
 import { getCentre, type Point } from '../../src/domain/geometry';
-import type { RandomSource } from '../../src/domain/random';
 import { getBounds, getLongerSide } from '../../src/handwriting/polyline';
 import type { Ink } from './dataset';
-
-export function drawUniform(random: RandomSource, minimum: number, maximum: number): number {
-  return minimum + random() * (maximum - minimum);
-}
-
-/** Bell-shaped around 0 with standard deviation `deviation`, and bounded by three times that. */
-export function drawNoise(random: RandomSource, deviation: number): number {
-  return (random() + random() + random() - 1.5) * 2 * deviation;
-}
 
 export function mapPoints(ink: Ink, transform: (point: Point) => Point): Ink {
   return ink.map((polyline) => polyline.map(transform));

@@ -3,13 +3,14 @@ import { createDigitRecognizer } from '../../src/handwriting/createDigitRecogniz
 import { groupStrokesByDigit } from '../../src/handwriting/groupStrokesByDigit';
 import { MIN_CONFIDENCE } from '../../src/handwriting/inkReading';
 import type { DigitReading } from '../../src/services/digitRecognizer';
-import { composeNumber, convertToStrokes, type LineStyle } from './composeNumber';
+import { createStrokes } from '../../test/digitShapes';
+import { composeNumber, type LineStyle } from './composeNumber';
 import type { Dataset, DigitSample, Ink } from './dataset';
 import { distortInk } from './distortInk';
 import { mirrorInk, normaliseInk } from './inkTransforms';
 import { createScribble } from './scribbles';
 
-export interface Figure {
+export interface AccuracyFigure {
   name: string;
   /** One entry per sample: whether it counts towards the figure. */
   outcomes: boolean[];
@@ -39,7 +40,7 @@ const CROWDED_STYLE: LineStyle = {
 const recognizer = createDigitRecognizer();
 
 function recognizeInk(ink: Ink): DigitReading[] {
-  return recognizer.recognizeDigit(convertToStrokes(normaliseInk(ink, INK_SIZE)));
+  return recognizer.recognizeDigit(createStrokes(normaliseInk(ink, INK_SIZE)));
 }
 
 function readNumbers(
@@ -59,7 +60,7 @@ function readNumbers(
   });
 }
 
-export function measureAccuracy({ digits, nonDigits }: Dataset): Figure[] {
+export function measureAccuracy({ digits, nonDigits }: Dataset): AccuracyFigure[] {
   const random = createSeededRandom(SEED);
   const results = digits.map(({ ink, digit }) => {
     const [first, second] = recognizeInk(ink);

@@ -1,7 +1,8 @@
 import type { Point } from '../../src/domain/geometry';
 import { drawElement, drawInteger, type RandomSource } from '../../src/domain/random';
 import type { Ink } from './dataset';
-import { drawNoise, drawUniform, mapPoints } from './inkTransforms';
+import { drawNoise, drawUniform } from './distributions';
+import { mapPoints } from './inkTransforms';
 
 function rotateInk(ink: Ink, angle: number): Ink {
   const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];

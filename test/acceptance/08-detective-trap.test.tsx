@@ -20,7 +20,7 @@ describe('acceptance check 8: Detective trap', () => {
     const { loadProfiles, readTasks } = createProfileStore(keyValueStore).getState();
     const onPage = jest.fn();
     await loadProfiles();
-    await readTasks(profiles[0].id, onPage);
+    await readTasks(String(profiles[0]?.id), onPage);
     expect(onPage).toHaveBeenCalledWith([
       expect.objectContaining({ number: 40, wordNumber: 14, correct: true }),
     ]);

@@ -51,17 +51,17 @@ describe('a wrong number', () => {
 
   it('returns within three tasks after a restart', async () => {
     const child = await createChild();
-    const [missedTask] = child.playSession(answerWrongly, {}, 1);
+    const missedTasks = child.playSession(answerWrongly, {}, 1);
     const nextTasks = (await restartApp(child)).playSession(answerCorrectly, {}, 3);
-    expect(nextTasks.map(describeExercise)).toContain(describeExercise(missedTask));
+    expect(nextTasks.map(describeExercise)).toContain(missedTasks.map(describeExercise)[0]);
   });
 
   it('waits while its direction is not selected, then returns', async () => {
     const child = await createChild();
-    const [missedTask] = child.playSession(answerWrongly, { directions: ['build_word'] }, 1);
+    const missedTasks = child.playSession(answerWrongly, { directions: ['build_word'] }, 1);
     child.playSession(answerCorrectly, { directions: ['hear_write'] });
-    const [firstTask] = child.playSession(answerCorrectly, {}, 1);
-    expect(describeExercise(firstTask)).toBe(describeExercise(missedTask));
+    const firstTasks = child.playSession(answerCorrectly, {}, 1);
+    expect(firstTasks.map(describeExercise)).toEqual(missedTasks.map(describeExercise));
   });
 
   it('is gone once the learner has mastered it', async () => {

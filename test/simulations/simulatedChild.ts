@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import { seedProfiles, type ProfileSeed } from '../../dev/seedProfiles';
 import { findReversedDigits } from '../../src/domain/numbers/reversal';
 import type { PracticeOptions } from '../../src/domain/practice/practiceOptions';
@@ -21,13 +23,22 @@ async function openStores(keyValueStore: MemoryStore, seed: number) {
   const profileStore = createProfileStore(keyValueStore);
   await profileStore.getState().loadProfiles();
   const [profile] = profileStore.getState().profiles;
-  await profileStore.getState().selectProfile(profile.id);
+  assert.ok(profile, 'keyValueStore holds no profile');
+  const { id: profileId, range, directions, mixDirections, helpMode } = profile;
+  const profileOptions = { range, directions, mixDirections, helpMode };
+  await profileStore.getState().selectProfile(profileId);
   const sessionStore = createSessionStore({ profileStore, random: createSeededRandom(seed) });
 
   function getPractice() {
     const { practice } = sessionStore.getState();
-    if (!practice) throw new Error('no practice session has started');
+    assert.ok(practice, 'no practice session has started');
     return practice;
+  }
+
+  function getStats() {
+    const stats = profileStore.getState().statsByProfileId[profileId];
+    assert.ok(stats, `no stats for profileId ${profileId}`);
+    return stats;
   }
 
   function answerTask(learner: AnswerStrategy): void {
@@ -47,7 +58,7 @@ async function openStores(keyValueStore: MemoryStore, seed: number) {
     optionFields: Partial<PracticeOptions> = {},
     taskCount = SESSION_TASK_COUNT,
   ): PracticeTask[] {
-    sessionStore.getState().startPractice({ ...profile, ...optionFields });
+    sessionStore.getState().startPractice({ ...profileOptions, ...optionFields });
     for (let index = 0; index < taskCount; index++) answerTask(learner);
     return getPractice().tasks;
   }
@@ -60,8 +71,8 @@ async function openStores(keyValueStore: MemoryStore, seed: number) {
     playSession,
     playSessions: (sessionCount: number, learner: AnswerStrategy) =>
       Array.from({ length: sessionCount }, () => playSession(learner)),
-    getStats: () => profileStore.getState().statsByProfileId[profile.id],
-    getRepeatItems: () => profileStore.getState().repeatItemsByProfileId[profile.id],
+    getStats,
+    getRepeatItems: () => profileStore.getState().repeatItemsByProfileId[profileId],
   };
 }
 

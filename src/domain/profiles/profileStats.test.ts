@@ -1,4 +1,4 @@
-import type { DetectiveTask } from '../practice/task';
+import { createDetectiveTask } from '../../../test/practiceFixtures';
 import {
   addSeenGesture,
   addTaskToStats,
@@ -6,24 +6,10 @@ import {
   createProfileStats,
 } from './profileStats';
 
-function createDetectiveTask(checkedAt: Date): DetectiveTask {
-  return {
-    id: 'task',
-    profileId: 'profile',
-    sessionId: 'session',
-    direction: null,
-    number: 40,
-    wordNumber: 14,
-    answer: 'match',
-    correct: false,
-    errorType: 'teen_ty',
-    durationMs: 3000,
-    at: checkedAt.toISOString(),
-  };
-}
-
 function foldTasksAt(...times: Date[]) {
-  return times.map(createDetectiveTask).reduce(addTaskToStats, createProfileStats());
+  return times
+    .map((time) => createDetectiveTask({ at: time.toISOString() }))
+    .reduce(addTaskToStats, createProfileStats());
 }
 
 const MONDAY_START = new Date(2026, 2, 2, 0, 1);
