@@ -70,7 +70,7 @@ export function ClassOverviewScreen({
       ) : (
         <>
           <View style={styles.heading}>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant="title" style={styles.childCount}>
               {formatChildCount(profiles.length)}
             </Text>
             <Caption>Tippen Sie auf ein Kind für Rückblick und Einstellungen.</Caption>
@@ -103,5 +103,7 @@ export function ClassOverviewScreen({
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: spacing.xs },
+  // The title's tight spacing would close the gap in "1 Kind".
+  childCount: { letterSpacing: 0 },
   rows: { gap: spacing.sm },
 });
