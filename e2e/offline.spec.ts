@@ -22,6 +22,8 @@ test('acceptance check 10: Offline', async ({ page, context, baseURL }) => {
   await passAdultGate(page);
   await openProfile(page, 'Mia');
 
-  await expect(page.getByText('10 von 10', { exact: true }).filter({ visible: true })).toBeVisible();
+  await expect(
+    page.getByText('10 von 10', { exact: true }).filter({ visible: true }),
+  ).toBeVisible();
   expect(foreignUrls).toEqual([]);
 });
