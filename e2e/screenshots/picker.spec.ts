@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { openApp, openHome, tapButton } from '../support/openApp';
@@ -31,10 +31,13 @@ test('error screen', async ({ page }) => {
   await openApp(page, { profiles: [{ name: 'Mia' }] });
   // Home reads the date while it renders.
   await page.evaluate(() => {
-    Date.prototype.getDate = () => {
-      throw new Error('getDate is broken');
-    };
+    window.Date = class extends Date {
+      getDate(): number {
+        throw new Error('getDate is broken');
+      }
+    } as DateConstructor;
   });
   await tapButton(page, 'Mia');
+  await expect(page.getByText('Hoppla!')).toBeVisible();
   await captureScreen(page, 'error');
 });

@@ -7,7 +7,7 @@ import type { ListenResult } from '../services/listener';
 import { useServices } from './useServices';
 import { useStores } from './useStores';
 
-export interface Listening {
+interface Listening {
   isListening: boolean;
   /** Resolves to null when the attempt is cancelled. */
   listen: () => Promise<ListenResult | null>;

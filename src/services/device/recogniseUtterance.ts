@@ -12,7 +12,7 @@ export const SILENCE_TIMEOUT_MS = 5000;
 export const STABLE_TRANSCRIPT_MS = 1800;
 /** Classroom noise can keep a transcript changing. */
 export const MAX_UTTERANCE_MS = 20_000;
-export const END_EVENT_TIMEOUT_MS = 2000;
+const END_EVENT_TIMEOUT_MS = 2000;
 
 // Without `continuous`, each platform picks its own silence timeout, and Android beeps.
 const RECOGNITION_OPTIONS: ExpoSpeechRecognitionOptions = {
