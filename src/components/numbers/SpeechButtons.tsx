@@ -38,5 +38,5 @@ export function SpeechButtons({ value, hasSplitSpeech }: SpeechButtonsProps): Re
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: spacing.xs },
 });

@@ -7,7 +7,7 @@ import { sizes, spacing } from '../../theme/theme';
 import { HomeHeader } from './HomeHeader';
 
 interface HomeScreenFrameProps {
-  /** Lets `children` use the whole width of a tablet, as the header always does. */
+  /** Puts `children` in the header's own column: as wide as a tablet, and able to overlay it. */
   isWide?: boolean;
   children: ReactNode;
 }
@@ -18,13 +18,12 @@ export function HomeScreenFrame({ isWide, children }: HomeScreenFrameProps): Rea
   return (
     <Screen hasBottomInset={false} isWide style={styles.column}>
       <HomeHeader />
-      <View style={[styles.content, { gap }, !isWide && styles.narrowContent]}>{children}</View>
+      {isWide ? children : <View style={[styles.narrowColumn, { gap }]}>{children}</View>}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   column: { paddingBottom: spacing.xs },
-  content: { flex: 1, width: '100%', alignSelf: 'center' },
-  narrowContent: { maxWidth: sizes.contentWidth },
+  narrowColumn: { flex: 1, width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center' },
 });

@@ -19,14 +19,19 @@ interface ProfileGridProps {
 }
 
 const MIN_TILE_WIDTH = 132;
+/** On a tablet, a family's few tiles are larger than those of a class. */
+const MIN_LARGE_TILE_WIDTH = 200;
+const MAX_LARGE_TILE_COUNT = 6;
 
 export function ProfileGrid({ profiles, onSelect }: ProfileGridProps): ReactElement {
   const { speak } = useSpeech();
-  const { isShort } = useLayoutClass();
+  const { isShort, isTablet } = useLayoutClass();
   const { width, onLayout } = useElementSize();
   const question = SESSION_SENTENCES.chooseProfile;
-  const rowWidth = Math.max(width, MIN_TILE_WIDTH) + spacing.md;
-  const columnCount = Math.floor(rowWidth / (MIN_TILE_WIDTH + spacing.md));
+  const hasLargeTiles = isTablet && profiles.length <= MAX_LARGE_TILE_COUNT;
+  const minTileWidth = hasLargeTiles ? MIN_LARGE_TILE_WIDTH : MIN_TILE_WIDTH;
+  const rowWidth = Math.max(width, minTileWidth) + spacing.md;
+  const columnCount = Math.floor(rowWidth / (minTileWidth + spacing.md));
   const tileWidth = Math.floor(rowWidth / columnCount) - spacing.md;
 
   return (

@@ -6,6 +6,7 @@ import { Card } from '../../../components/ui/Card';
 import { clampValue } from '../../../domain/math';
 import type { Aids } from '../../../domain/practice/aids';
 import { useElementSize } from '../../../hooks/useElementSize';
+import { useLayoutClass } from '../../../hooks/useLayoutClass';
 
 interface NumberPromptProps {
   value: number;
@@ -15,12 +16,12 @@ interface NumberPromptProps {
 }
 
 const MIN_FONT_SIZE = 32;
-const MAX_FONT_SIZE = 144;
 
 /** A target in digits. The place-value letters are its form of the box aid. */
 export function NumberPrompt({ value, aids, style }: NumberPromptProps): ReactElement {
   const { height, onLayout } = useElementSize();
-  const fontSize = clampValue(Math.floor(height * 0.56), MIN_FONT_SIZE, MAX_FONT_SIZE);
+  const maxFontSize = useLayoutClass().isTablet ? 240 : 144;
+  const fontSize = clampValue(Math.floor(height * 0.56), MIN_FONT_SIZE, maxFontSize);
   return (
     <Card testID="number-prompt" style={[styles.card, style]} onLayout={onLayout}>
       <NumberDigits
