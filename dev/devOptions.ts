@@ -20,9 +20,11 @@ const DEV_OPTIONS_SCHEMA = v.object({
 
 export type DevOptions = v.InferOutput<typeof DEV_OPTIONS_SCHEMA>;
 
-/** Reads the query of the URL that opened the app or, without one, EXPO_PUBLIC_DEV_OPTIONS. */
+/** Reads EXPO_PUBLIC_DEV_OPTIONS, overridden by the query of the URL that opened the app. */
 export async function readDevOptions(): Promise<DevOptions> {
   const initialUrl = await Linking.getInitialURL();
-  const query = initialUrl?.split('?')[1] ?? process.env.EXPO_PUBLIC_DEV_OPTIONS ?? '';
+  const query = [process.env.EXPO_PUBLIC_DEV_OPTIONS, initialUrl?.split('?')[1]]
+    .filter(Boolean)
+    .join('&');
   return v.parse(DEV_OPTIONS_SCHEMA, Object.fromEntries(new URLSearchParams(query)));
 }
