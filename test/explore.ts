@@ -112,19 +112,23 @@ function getGesture(gestureId: string) {
 export async function startDrag(targetId: string) {
   const { left, top } = StyleSheet.flatten(screen.getByTestId(targetId).props.style);
   const gesture = getGesture(`drag-${targetId}`);
-  const send = async (callbacks: GestureCallback[], { x, y }: Point, isSuccessful = true) => {
+  const sendGestureEvent = async (
+    callbacks: GestureCallback[],
+    { x, y }: Point,
+    isSuccessful = true,
+  ) => {
     await act(async () => {
       for (const name of callbacks)
         gesture.handlers[name]?.({ x: x - left, y: y - top }, isSuccessful);
     });
     await advanceTime(20);
   };
-  await send(['onBegin', 'onStart'], { x: left + 20, y: top + 20 });
+  await sendGestureEvent(['onBegin', 'onStart'], { x: left + 20, y: top + 20 });
   return {
-    moveTo: (point: Point) => send(['onUpdate'], point),
-    releaseAt: (point: Point) => send(['onUpdate', 'onEnd', 'onFinalize'], point),
+    moveTo: (point: Point) => sendGestureEvent(['onUpdate'], point),
+    releaseAt: (point: Point) => sendGestureEvent(['onUpdate', 'onEnd', 'onFinalize'], point),
     /** The system takes the touch, as at the edge of the screen. */
-    cancelAt: (point: Point) => send(['onUpdate', 'onEnd', 'onFinalize'], point, false),
+    cancelAt: (point: Point) => sendGestureEvent(['onUpdate', 'onEnd', 'onFinalize'], point, false),
   };
 }
 

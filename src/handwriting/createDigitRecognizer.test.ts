@@ -12,7 +12,7 @@ import encodedLayers from './weights.generated.json';
 const recognizer = createDigitRecognizer();
 const FRAME = { x: 0, y: 0, width: 60, height: 100 };
 
-function recognize(polylines: readonly Polyline[]) {
+function recognizePaths(polylines: readonly Polyline[]) {
   return recognizer.recognizeDigit(createStrokes(polylines));
 }
 
@@ -21,7 +21,7 @@ function transformDigit(digit: number, transform: (point: Point) => Point): Poin
 }
 
 function readEveryDigit(createPaths: (digit: number) => Polyline[]) {
-  return DIGITS.map((digit) => recognize(createPaths(digit))[0]?.digit);
+  return DIGITS.map((digit) => recognizePaths(createPaths(digit))[0]?.digit);
 }
 
 it.each(DIGITS)('reads the school form of %i with confidence', (digit) => {
@@ -38,13 +38,13 @@ it('returns two different digits, the likelier first', () => {
 });
 
 it.each([1, 2, 3, 4, 5, 6, 7, 9])('reads a mirrored %i as that digit and flags it', (digit) => {
-  const [best] = recognize(transformDigit(digit, ({ x, y }) => ({ x: -x, y })));
+  const [best] = recognizePaths(transformDigit(digit, ({ x, y }) => ({ x: -x, y })));
   expect(best).toMatchObject({ digit, isMirrored: true });
 });
 
 it('reads a plain vertical line as an upright 1', () => {
   const line = [0, 100].map((y) => ({ x: 0, y }));
-  expect(recognize([line])[0]).toMatchObject({ digit: 1, isMirrored: false });
+  expect(recognizePaths([line])[0]).toMatchObject({ digit: 1, isMirrored: false });
 });
 
 it('reads a digit of any size at any position', () => {
@@ -53,43 +53,44 @@ it('reads a digit of any size at any position', () => {
   fc.assert(
     fc.property(fc.nat(9), coordinate, coordinate, height, (digit, x, y, size) => {
       const paths = createDigitPaths(digit, { x, y, width: 0.6 * size, height: size });
-      expect(recognize(paths)[0]?.digit).toBe(digit);
+      expect(recognizePaths(paths)[0]?.digit).toBe(digit);
     }),
     { seed: 1 },
   );
 });
 
 it('ignores the order and direction of strokes', () => {
-  const reverse = (digit: number) =>
+  const reverseDigit = (digit: number) =>
     createDigitPaths(digit, FRAME)
       .map((points) => points.reverse())
       .reverse();
-  expect(readEveryDigit(reverse)).toEqual(DIGITS);
+  expect(readEveryDigit(reverseDigit)).toEqual(DIGITS);
 });
 
 it.each([-0.25, 0.3])('reads digits with a slant of %f', (slant) => {
-  const shear = (digit: number) => transformDigit(digit, ({ x, y }) => ({ x: x - slant * y, y }));
-  expect(readEveryDigit(shear)).toEqual(DIGITS);
+  const shearDigit = (digit: number) =>
+    transformDigit(digit, ({ x, y }) => ({ x: x - slant * y, y }));
+  expect(readEveryDigit(shearDigit)).toEqual(DIGITS);
 });
 
 it('reads densely sampled, shaky digits', () => {
   const random = createSeededRandom(2);
-  const shake = (digit: number) =>
+  const shakeDigit = (digit: number) =>
     createDigitPaths(digit, FRAME).map((points) =>
       resamplePolyline(points, 0.5).map(({ x, y }) => ({
         x: x + 4 * random(),
         y: y + 4 * random(),
       })),
     );
-  expect(readEveryDigit(shake)).toEqual(DIGITS);
+  expect(readEveryDigit(shakeDigit)).toEqual(DIGITS);
 });
 
 it('reads digits that are traced twice', () => {
-  const retrace = (digit: number) => [
+  const retraceDigit = (digit: number) => [
     ...createDigitPaths(digit, FRAME),
     ...createDigitPaths(digit, { ...FRAME, x: 3, y: 2 }),
   ];
-  expect(readEveryDigit(retrace)).toEqual(DIGITS);
+  expect(readEveryDigit(retraceDigit)).toEqual(DIGITS);
 });
 
 it('ignores a small mark far from the digit', () => {
@@ -106,7 +107,7 @@ it.each<[string, Polyline[]]>([
   ['a zigzag', [Array.from({ length: 12 }, (_, index) => ({ x: index * 9, y: (index % 2) * 80 }))]],
   ['two digits', [...createDigitPaths(4, FRAME), ...createDigitPaths(7, { ...FRAME, x: 70 })]],
 ])('rejects %s', (_, polylines) => {
-  expect(recognize(polylines)).toEqual([]);
+  expect(recognizePaths(polylines)).toEqual([]);
 });
 
 it.each([NaN, Infinity, 1e200])('ignores a point at %d', (x) => {
@@ -118,7 +119,7 @@ it.each([NaN, Infinity, 1e200])('ignores a point at %d', (x) => {
 it('rejects a scribble of 10,000 points', () => {
   const random = createSeededRandom(3);
   const scribble = Array.from({ length: 10_000 }, () => ({ x: 300 * random(), y: 300 * random() }));
-  expect(recognize([scribble])).toEqual([]);
+  expect(recognizePaths([scribble])).toEqual([]);
 });
 
 it('keeps the weights within 200 KB', () => {

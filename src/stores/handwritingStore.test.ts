@@ -11,13 +11,13 @@ const SEVEN: DigitReading = { digit: 7, confidence: 0.4, isMirrored: false };
 
 function createPad(boxCount: number | null, recognizer = createDigitRecognizer()) {
   const { getState } = createHandwritingStore(recognizer, boxCount);
-  function write(strokes: Stroke[]): Stroke[] {
+  function addStrokes(strokes: Stroke[]): Stroke[] {
     strokes.forEach((stroke) => getState().addStroke(stroke, FRAME_SIZE));
     return strokes;
   }
   const writeInBox = (digit: number, boxIndex: number) =>
-    write(createDigitStrokes(digit, 0, boxIndex));
-  return { getState, write, writeInBox };
+    addStrokes(createDigitStrokes(digit, 0, boxIndex));
+  return { getState, addStrokes, writeInBox };
 }
 
 it('reads the boxes from left to right, whatever the writing order', () => {
@@ -35,21 +35,21 @@ it('skips an empty box', () => {
 });
 
 it('treats a box with a stray mark as empty', () => {
-  const { getState, write, writeInBox } = createPad(2);
+  const { getState, addStrokes, writeInBox } = createPad(2);
   writeInBox(3, 0);
-  write(createStrokes([[0, 18].map((y) => ({ x: 0, y }))], 1));
+  addStrokes(createStrokes([[0, 18].map((y) => ({ x: 0, y }))], 1));
   expect(getState().reading).toMatchObject({ answer: '3' });
 });
 
 it('keeps a leading zero on the free line', () => {
-  const { getState, write } = createPad(null);
-  write([...createDigitStrokes(0), ...createDigitStrokes(4, 90)]);
+  const { getState, addStrokes } = createPad(null);
+  addStrokes([...createDigitStrokes(0), ...createDigitStrokes(4, 90)]);
   expect(getState().reading).toMatchObject({ answer: '04' });
 });
 
 it('cannot read more than 16 digits', () => {
-  const { getState, write } = createPad(null);
-  write(Array.from({ length: 17 }, (_, index) => createDigitStrokes(0, index * 110)).flat());
+  const { getState, addStrokes } = createPad(null);
+  addStrokes(Array.from({ length: 17 }, (_, index) => createDigitStrokes(0, index * 110)).flat());
   expect(getState().reading.status).toBe('unreadable');
 });
 
@@ -57,7 +57,7 @@ it.each([3, null])('recognises only the digit that changed, with boxCount %s', (
   const recognizeDigit = jest.fn(createDigitRecognizer().recognizeDigit);
   const { write } = createPad(boxCount, { recognizeDigit });
   const digits = [2, 3, 6].map((digit, index) =>
-    write(createDigitStrokes(digit, index * 90, boxCount && index)),
+    addStrokes(createDigitStrokes(digit, index * 90, boxCount && index)),
   );
   expect(recognizeDigit.mock.calls.map(([strokes]) => strokes)).toEqual(digits);
 });

@@ -78,12 +78,12 @@ export function MaterialBoard({
   );
   const pieces = positionPieces(scene, layout);
 
-  function refuse(limit: BoardLimit): void {
+  function reportLimit(limit: BoardLimit): void {
     playSnapHaptic();
     onLimit?.(limit);
   }
   function addPiece(placeValue: PlaceValue, origin: Rect): void {
-    if (!store.getState().addPiece(placeValue, origin, maxValue)) refuse('max_value');
+    if (!store.getState().addPiece(placeValue, origin, maxValue)) reportLimit('max_value');
   }
   function dropPiece(placeValue: PlaceValue, origin: Rect): void {
     addPiece(placeValue, origin);
@@ -94,7 +94,7 @@ export function MaterialBoard({
   }
   function splitPiece(piece: PositionedPiece): void {
     if (store.getState().splitPiece(piece)) playSnapHaptic();
-    else refuse('piece_count');
+    else reportLimit('piece_count');
     splitHint.dismiss();
   }
 

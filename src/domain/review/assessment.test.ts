@@ -14,7 +14,7 @@ function listPatterns(options: Pick<HistoryOptions, 'learner' | 'range' | 'seed'
   return assessment.kind === 'patterns' ? [...assessment.patterns].sort() : [];
 }
 
-function assess(correct: Ratio, patterns: Partial<PatternRatios>) {
+function assessRatios(correct: Ratio, patterns: Partial<PatternRatios>) {
   return assessTotals({ correct, patterns: { ...createReviewTotals().patterns, ...patterns } });
 }
 
@@ -53,24 +53,24 @@ describe('thresholds', () => {
     [2, 10, 'no_pattern'],
     [9, 9, 'too_few_tasks'],
   ])('%d of %d possible tasks gives %s', (count, base, expectedKind) => {
-    expect(assess(correct, { teen_ty: { count, base } }).kind).toBe(expectedKind);
+    expect(assessRatios(correct, { teen_ty: { count, base } }).kind).toBe(expectedKind);
   });
 
   test('a frequent error with a small base is not reported as "no pattern"', () => {
     const patterns = { reversal_dictation: { count: 5, base: 6 }, teen_ty: { count: 0, base: 20 } };
-    expect(assess(correct, patterns).kind).toBe('too_few_tasks');
+    expect(assessRatios(correct, patterns).kind).toBe('too_few_tasks');
   });
 
   test('ten correct tasks give "no errors"', () => {
-    expect(assess({ count: 10, base: 10 }, {}).kind).toBe('no_errors');
+    expect(assessRatios({ count: 10, base: 10 }, {}).kind).toBe('no_errors');
   });
 
   test('nine correct tasks are too few', () => {
-    expect(assess({ count: 9, base: 9 }, {}).kind).toBe('too_few_tasks');
+    expect(assessRatios({ count: 9, base: 9 }, {}).kind).toBe('too_few_tasks');
   });
 
   test('error patterns come by falling share, before the writing order', () => {
-    const assessment = assess(correct, {
+    const assessment = assessRatios(correct, {
       units_first: { count: 10, base: 10 },
       reversal_dictation: { count: 3, base: 10 },
       teen_ty: { count: 5, base: 10 },

@@ -35,22 +35,22 @@ function createReversalAt(date: Date) {
   return createAnswer(47, '74', { at: date.toISOString() });
 }
 
-function simulate(learner: Learner) {
+function simulateTasks(learner: Learner) {
   return simulateHistory({ learner, sessionCount: 40, dayCount: 70, endDate: NOW, seed: 1 });
 }
 
 test('the totals equal those that the class overview stores', () => {
-  const tasks = simulate(LEARNERS.reversesEverywhere);
+  const tasks = simulateTasks(LEARNERS.reversesEverywhere);
   expect(reviewTasks(tasks).totals).toEqual(tasks.reduce(addTaskToTotals, createReviewTotals()));
 });
 
 test('the order of the pages changes no figure', () => {
-  const tasks = simulate(LEARNERS.guesses);
+  const tasks = simulateTasks(LEARNERS.guesses);
   expect(reviewPages([tasks.slice(155), tasks.slice(0, 155)])).toEqual(reviewTasks(tasks));
 });
 
 test('the error counts add up to the wrong practice answers', () => {
-  const { errorsByType, totals } = reviewTasks(simulate(LEARNERS.guesses));
+  const { errorsByType, totals } = reviewTasks(simulateTasks(LEARNERS.guesses));
   const errorCount = Object.values(errorsByType).reduce((sum, { count }) => sum + count, 0);
   expect(errorCount).toBe(totals.correct.base - totals.correct.count);
 });
@@ -87,7 +87,7 @@ test.each([
   ['reversesEverywhere', 'place_value'],
   ['guesses', 'few_reversals'],
 ] as const)('words beside material: %s gives %s', (learnerName, expectedResult) => {
-  expect(reviewTasks(simulate(LEARNERS[learnerName])).comparison.result).toBe(expectedResult);
+  expect(reviewTasks(simulateTasks(LEARNERS[learnerName])).comparison.result).toBe(expectedResult);
 });
 
 test('words beside material needs material tasks', () => {
@@ -113,13 +113,13 @@ describe('trend', () => {
   });
 
   test('it keeps the latest eight weeks', () => {
-    const { trend } = reviewTasks(simulate(LEARNERS.reversesEverywhere));
+    const { trend } = reviewTasks(simulateTasks(LEARNERS.reversesEverywhere));
     expect(trend).toHaveLength(8);
     expect(trend.at(-1)?.startMs).toBe(new Date(2026, 2, 16).getTime());
   });
 
   test('it reaches back before a short period', () => {
-    const tasks = simulate(LEARNERS.reversesEverywhere);
+    const tasks = simulateTasks(LEARNERS.reversesEverywhere);
     expect(reviewTasks(tasks, '7_days').trend).toEqual(reviewTasks(tasks).trend);
   });
 });

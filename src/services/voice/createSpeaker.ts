@@ -49,7 +49,7 @@ export function createSpeaker(player: ClipPlayer | null, watchVolume?: VolumeSou
     },
     stop: () => playback?.stop(),
     setMuted(isMuted) {
-      if (isMuted) playback?.silence();
+      if (isMuted) playback?.muteAudio();
       store.setState({ isMuted });
     },
     getAudibility,

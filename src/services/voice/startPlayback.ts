@@ -19,7 +19,7 @@ interface PlaybackOptions {
 
 export interface Playback {
   /** Stops the sound; the segments continue on the timer. */
-  silence(): void;
+  muteAudio(): void;
   stop(): void;
 }
 
@@ -34,7 +34,7 @@ export function startPlayback(options: PlaybackOptions): Playback {
   let nextSegmentIndex = 0;
   let hasEnded = false;
 
-  function silence(): void {
+  function muteAudio(): void {
     player?.stop();
     player = null;
   }
@@ -43,7 +43,7 @@ export function startPlayback(options: PlaybackOptions): Playback {
     if (hasEnded) return;
     hasEnded = true;
     clearInterval(interval);
-    silence();
+    muteAudio();
     options.onEnd(outcome);
   }
 
@@ -98,5 +98,5 @@ export function startPlayback(options: PlaybackOptions): Playback {
     abandonAudio();
   }
 
-  return { silence, stop: () => endPlayback('stopped') };
+  return { muteAudio, stop: () => endPlayback('stopped') };
 }

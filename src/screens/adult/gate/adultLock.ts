@@ -29,7 +29,7 @@ export function useAdultLockState(): AdultLock {
   const printRequestedAtMs = useRef<number | null>(null);
 
   useEffect(() => {
-    function lock(): void {
+    function lockArea(): void {
       printRequestedAtMs.current = null;
       Keyboard.dismiss();
       setIsLocked(true);
@@ -37,10 +37,10 @@ export function useAdultLockState(): AdultLock {
     const subscription = AppState.addEventListener('change', (appState) => {
       const requestedAtMs = printRequestedAtMs.current;
       const elapsedMs = requestedAtMs === null ? Infinity : Math.abs(Date.now() - requestedAtMs);
-      if (appState === 'background' && elapsedMs > PRINT_DIALOG_OPEN_TIMEOUT_MS) lock();
+      if (appState === 'background' && elapsedMs > PRINT_DIALOG_OPEN_TIMEOUT_MS) lockArea();
       if (appState === 'active' && requestedAtMs !== null) {
         printRequestedAtMs.current = null;
-        if (elapsedMs > PRINT_DIALOG_RETURN_TIMEOUT_MS) lock();
+        if (elapsedMs > PRINT_DIALOG_RETURN_TIMEOUT_MS) lockArea();
       }
     });
     return () => subscription.remove();
