@@ -55,7 +55,7 @@ it('cannot read more than 16 digits', () => {
 
 it.each([3, null])('recognises only the digit that changed, with boxCount %s', (boxCount) => {
   const recognizeDigit = jest.fn(createDigitRecognizer().recognizeDigit);
-  const { write } = createPad(boxCount, { recognizeDigit });
+  const { addStrokes } = createPad(boxCount, { recognizeDigit });
   const digits = [2, 3, 6].map((digit, index) =>
     addStrokes(createDigitStrokes(digit, index * 90, boxCount && index)),
   );
